@@ -1,0 +1,81 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { DateKey, MonthKey, WallClockTime } from './types';
+
+const WALL_CLOCK_PATTERN =
+  /^[1-9]\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
+
+export function toDateKey(date: Date): DateKey {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns `HH:mm`. */
+export function toTimeOfDay(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}
+
+export function toWallClockTime(date: Date): WallClockTime {
+  return lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+/** Returns local noon of the date, a time that no daylight-saving change skips. */
+export function parseDateKey(dateKey: DateKey): Date {
+  return parseISO(`${dateKey}T12:00:00`);
+}
+
+/** Returns the instant at which the local clock shows `timeOfDay` (`HH:mm`) on the date. */
+export function parseLocalTime(dateKey: DateKey, timeOfDay: string): Date {
+  return parseISO(`${dateKey}T${timeOfDay}`);
+}
+
+export function getMonthKey(dateKey: DateKey): MonthKey {
+  return dateKey.slice(0, 7);
+}
+
+export function getFirstDateKey(monthKey: MonthKey): DateKey {
+  return `${monthKey}-01`;
+}
+
+export function getDateKey(time: WallClockTime): DateKey {
+  return time.slice(0, 10);
+}
+
+/** Returns `HH:mm`. */
+export function getTimeOfDay(time: WallClockTime): string {
+  return time.slice(11, 16);
+}
+
+export function replaceDate(time: WallClockTime, dateKey: DateKey): WallClockTime {
+  return dateKey + time.slice(10);
+}
+
+export function replaceTimeOfDay(time: WallClockTime, timeOfDay: string): WallClockTime {
+  return `${getDateKey(time)}T${timeOfDay}:00`;
+}
+
+export function shiftDateKey(dateKey: DateKey, dayCount: number): DateKey {
+  return toDateKey(addDays(parseDateKey(dateKey), dayCount));
+}
+
+export function shiftMonthKey(monthKey: MonthKey, monthCount: number): MonthKey {
+  return getMonthKey(toDateKey(addMonths(parseDateKey(getFirstDateKey(monthKey)), monthCount)));
+}
+
+/** Positive when `endKey` is after `startKey`. */
+export function countDaysBetween(startKey: DateKey, endKey: DateKey): number {
+  return differenceInCalendarDays(parseDateKey(endKey), parseDateKey(startKey));
+}
+
+/** Checks the format, and that the date exists. */
+export function isWallClockTime(text: string): boolean {
+  if (!WALL_CLOCK_PATTERN.test(text)) {
+    return false;
+  }
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+}
