@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isExists } from 'date-fns/isExists';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { memoizeByText } from './memoize';
 import type { DateKey, MonthKey, WallClockTime } from './types';
 
 const WALL_CLOCK_PATTERN =
@@ -23,9 +23,29 @@ export function toWallClockTime(date: Date): WallClockTime {
   return lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
 }
 
+export function getYear(key: MonthKey | DateKey): number {
+  return Number(key.slice(0, 4));
+}
+
+/** 0 for January. */
+export function getMonthIndex(key: MonthKey | DateKey): number {
+  return Number(key.slice(5, 7)) - 1;
+}
+
+/** `monthIndex` may lie outside 0 to 11: 12 is January of the next year. */
+export function createMonthKey(year: number, monthIndex: number): MonthKey {
+  const yearOffset = Math.floor(monthIndex / 12);
+  return `${year + yearOffset}-${String(monthIndex - yearOffset * 12 + 1).padStart(2, '0')}`;
+}
+
+export function createDateKey(monthKey: MonthKey, day: number): DateKey {
+  return `${monthKey}-${String(day).padStart(2, '0')}`;
+}
+
 /** Returns local noon of the date, a time that no daylight-saving change skips. */
 export function parseDateKey(dateKey: DateKey): Date {
-  return parseISO(`${dateKey}T12:00:00`);
+  const day = Number(dateKey.slice(8, 10));
+  return new Date(getYear(dateKey), getMonthIndex(dateKey), day, 12);
 }
 
 /** Returns the instant at which the local clock shows `timeOfDay` (`HH:mm`) on the date. */
@@ -39,6 +59,14 @@ export function getMonthKey(dateKey: DateKey): MonthKey {
 
 export function getFirstDateKey(monthKey: MonthKey): DateKey {
   return `${monthKey}-01`;
+}
+
+export const countDaysInMonth = memoizeByText((monthKey: MonthKey): number =>
+  getDaysInMonth(parseDateKey(getFirstDateKey(monthKey))),
+);
+
+export function getLastDateKey(monthKey: MonthKey): DateKey {
+  return createDateKey(monthKey, countDaysInMonth(monthKey));
 }
 
 export function getDateKey(time: WallClockTime): DateKey {
@@ -63,7 +91,7 @@ export function shiftDateKey(dateKey: DateKey, dayCount: number): DateKey {
 }
 
 export function shiftMonthKey(monthKey: MonthKey, monthCount: number): MonthKey {
-  return getMonthKey(toDateKey(addMonths(parseDateKey(getFirstDateKey(monthKey)), monthCount)));
+  return createMonthKey(getYear(monthKey), getMonthIndex(monthKey) + monthCount);
 }
 
 /** Positive when `endKey` is after `startKey`. */
@@ -77,5 +105,5 @@ export function isWallClockTime(text: string): boolean {
     return false;
   }
   const day = Number(text.slice(8, 10));
-  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+  return day <= 28 || day <= countDaysInMonth(getMonthKey(text));
 }

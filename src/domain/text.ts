@@ -1,3 +1,5 @@
+import { memoizeByText } from './memoize';
+
 // White space, combining accents, zero-width characters and the separators found inside names.
 const IGNORED_CHARACTERS = /[\s\u0300-\u036f\u200b\ufeff'’·・-]/g;
 
@@ -5,6 +7,9 @@ const IGNORED_CHARACTERS = /[\s\u0300-\u036f\u200b\ufeff'’·・-]/g;
 export function normalizeText(text: string): string {
   return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
+
+/** `normalizeText` with a cache, for the few names that repeat throughout the log. */
+export const normalizeName = memoizeByText(normalizeText);
 
 /** Splits a query at white space into normalized terms. */
 export function splitTerms(query: string): string[] {

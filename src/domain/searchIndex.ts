@@ -1,0 +1,99 @@
+import { findBrand, getBrand, listBrandNames, type Brand } from './brands';
+import { CATALOG, type CatalogDrink } from './catalog';
+import { getDrinkKey, type DrinkKey } from './drinkUsage';
+import { memoizeByReference } from './memoize';
+import { normalizeText } from './text';
+import type { Drink, Entry } from './types';
+
+/** All strings are normalized. */
+export type SearchDocument = {
+  drinkKey: DrinkKey;
+  /** Spellings by decreasing weight: names; aliases and brand names; pinyin and its initials. */
+  fields: [names: string[], aliases: string[], pinyin: string[]];
+  /** All spellings joined by line breaks, to reject a document with one `includes` call. */
+  text: string;
+  /** The spellings of the brand that can precede a name without a space, as in 瑞幸生椰. */
+  brandPrefixes: string[];
+};
+
+/** Each list is in the order in which equally good matches rank. */
+export type SearchIndex = { logged: SearchDocument[]; unlogged: SearchDocument[] };
+
+type BrandSpellings = { names: string[]; pinyin: string[]; prefixes: string[] };
+
+function listPinyinSpellings(syllables: string[]): string[] {
+  return [syllables.join(''), syllables.map(syllable => syllable[0]).join('')];
+}
+
+const getBrandSpellings = memoizeByReference((brand: Brand): BrandSpellings => {
+  const names = listBrandNames(brand).map(normalizeText);
+  const syllables = brand.pinyin.split(' ');
+  // People shorten a brand to its first two syllables: ruixing for 瑞幸咖啡.
+  const shortSyllables = syllables.slice(0, 2);
+  return {
+    names,
+    pinyin: [...listPinyinSpellings(syllables), shortSyllables.join('')],
+    prefixes: [...names, syllables.join(''), shortSyllables.join('')],
+  };
+});
+
+function getTypedBrandSpellings(brandName: string): BrandSpellings {
+  const brand = findBrand(brandName);
+  const names = [normalizeText(brandName)];
+  return brand ? getBrandSpellings(brand) : { names, pinyin: [], prefixes: names };
+}
+
+function createDocument(
+  drinkKey: DrinkKey,
+  brand: BrandSpellings,
+  drink: { names: string[]; aliases: string[]; pinyin: string[] },
+): SearchDocument {
+  const fields: SearchDocument['fields'] = [
+    drink.names.map(normalizeText),
+    [...drink.aliases.map(normalizeText), ...brand.names],
+    [...drink.pinyin, ...brand.pinyin],
+  ];
+  return { drinkKey, fields, text: fields.flat().join('\n'), brandPrefixes: brand.prefixes };
+}
+
+function createCatalogDocument(drink: CatalogDrink): SearchDocument {
+  return createDocument(drink.id, getBrandSpellings(getBrand(drink.brandId)), {
+    names: [drink.name.en, drink.name.zh],
+    aliases: drink.aliases,
+    pinyin: listPinyinSpellings(drink.pinyin.split(' ')),
+  });
+}
+
+function createUserDocument(drinkKey: DrinkKey, source: Drink | Entry): SearchDocument {
+  return createDocument(drinkKey, getTypedBrandSpellings(source.brand), {
+    names: [source.name],
+    aliases: 'aliases' in source ? source.aliases : [],
+    pinyin: [],
+  });
+}
+
+/** Built at the first search rather than at start. */
+const listCatalogDocuments = memoizeByReference((catalog: readonly CatalogDrink[]) =>
+  [...catalog.filter(drink => drink.isPopular), ...catalog.filter(drink => !drink.isPopular)].map(
+    createCatalogDocument,
+  ),
+);
+
+/** `latestEntries` holds one entry for each logged drink, newest first. */
+export function buildSearchIndex(
+  customDrinks: readonly Drink[],
+  latestEntries: readonly Entry[],
+): SearchIndex {
+  const documents = [
+    ...customDrinks.map(drink => createUserDocument(drink.id, drink)),
+    ...listCatalogDocuments(CATALOG),
+  ];
+  const unlogged = new Map(documents.map(document => [document.drinkKey, document]));
+  const logged = latestEntries.map(entry => {
+    const drinkKey = getDrinkKey(entry);
+    const document = unlogged.get(drinkKey) ?? createUserDocument(drinkKey, entry);
+    unlogged.delete(drinkKey);
+    return document;
+  });
+  return { logged, unlogged: [...unlogged.values()] };
+}
