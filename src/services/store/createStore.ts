@@ -2,9 +2,9 @@ import { createSerialQueue } from '../serialQueue';
 import { getKeyOfEntry, patchSettings, removeRecord, upsertDrinks, upsertEntries } from './changes';
 import { createProblem, getSettingsRow, isUnreadable, toContents, toUserData } from './contents';
 import {
-  createQuarantineKey,
   DRINKS_KEY,
   getEntriesKey,
+  getQuarantineKey,
   GOALS_KEY,
   isDataKey,
   isQuarantineKey,
@@ -48,6 +48,15 @@ async function readAllValues(storage: KeyValueStorage): Promise<AllValues> {
   return { values, problems };
 }
 
+/** The clock can repeat a timestamp, and an earlier copy must not be overwritten. */
+async function findUnusedQuarantineKey(storage: KeyValueStorage, key: string): Promise<string> {
+  let timestamp = Date.now();
+  while ((await storage.getItem(getQuarantineKey(key, timestamp))) !== null) {
+    timestamp += 1;
+  }
+  return getQuarantineKey(key, timestamp);
+}
+
 /** Writes `values` atomically, together with a copy of any corrupt text that they replace. */
 async function writeValues(
   storage: KeyValueStorage,
@@ -58,7 +67,7 @@ async function writeValues(
   for (const value of values) {
     texts[value.key] = serializeStoredValue(value);
     if (value.corruptText !== undefined) {
-      const quarantineKey = createQuarantineKey(value.key);
+      const quarantineKey = await findUnusedQuarantineKey(storage, value.key);
       texts[quarantineKey] = value.corruptText;
       problems.push(createProblem('quarantined', quarantineKey));
     }
@@ -81,7 +90,13 @@ async function preparePut(storage: KeyValueStorage, request: PutRequest): Promis
         keys.add(getEntriesKey(previousMonthKey));
       }
       const values = await Promise.all(Array.from(keys, key => readValue(storage, key)));
-      return upsertEntries(values, [entry]);
+      const changedValues = upsertEntries(values, [entry]);
+      // A previous month that has become unreadable is written too, or the caller would keep its
+      // copy of the entry in both months.
+      const unchangedValues = values.filter(({ key }) =>
+        changedValues.every(value => value.key !== key),
+      );
+      return [...changedValues, ...unchangedValues];
     }
     case 'drinks':
       return upsertDrinks(await readValue(storage, DRINKS_KEY), [request.drink]);

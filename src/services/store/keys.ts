@@ -20,8 +20,9 @@ export function isDataKey(key: string): boolean {
   return key === DRINKS_KEY || key === GOALS_KEY || ENTRIES_KEY_PATTERN.test(key);
 }
 
-export function createQuarantineKey(key: string): string {
-  return `corrupt/${key}/${new Date().toISOString()}`;
+/** `timestamp` is in milliseconds since the epoch. */
+export function getQuarantineKey(key: string, timestamp: number): string {
+  return `corrupt/${key}/${new Date(timestamp).toISOString()}`;
 }
 
 export function isQuarantineKey(key: string): boolean {

@@ -1,4 +1,5 @@
 import { isCustomDrink, isEntry, isRecord, isSettings } from '../../domain/records';
+import { parseJson } from '../../domain/transfer/json';
 import { DRINKS_KEY, GOALS_KEY, parseEntriesKey } from './keys';
 import { StoreError } from './types';
 
@@ -31,14 +32,6 @@ function getItemGuard(key: string): (item: unknown) => item is object {
   return (item): item is object => isEntry(item) && item.dateKey.startsWith(dateKeyPrefix);
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 export function parseStoredValue(key: string, text: string | null): StoredValue {
   const emptyValue = { key, items: [], hiddenItems: [], envelope: {} };
   if (text === null) {
@@ -69,6 +62,12 @@ export function serializeStoredValue(value: StoredValue): string {
       'newer_version',
       `Key "${value.key}" has a version above ${FORMAT_VERSION}`,
     );
+  }
+  // An invalid record would be acknowledged now and hidden after the next read.
+  const isValidItem = getItemGuard(value.key);
+  const invalidIndex = value.items.findIndex(item => !isValidItem(item));
+  if (invalidIndex >= 0) {
+    throw new TypeError(`Key "${value.key}" would hold an invalid record at index ${invalidIndex}`);
   }
   const text = JSON.stringify({
     ...value.envelope,

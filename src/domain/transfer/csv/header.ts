@@ -17,7 +17,7 @@ const COLUMN_TITLES: Record<Column, string> = {
     'brand,brand name,chain,store,store name,shop,shop name,cafe,vendor,merchant,place,where,' +
     '品牌,品牌名称,店铺,店铺名称,店名,商家,店家,奶茶店,门店,店',
   name:
-    'drink name,name,drink,drinks,beverage,item,item name,product,product name,order,' +
+    'drink name,name,drink,drinks,beverage,item,item name,product,product name,' +
     '饮品名称,名称,饮品,饮品名,品名,饮料,饮料名称,商品,商品名称,产品,产品名称,名字,喝了什么,名稱,飲品',
   size: 'size,cup size,杯型,杯量,规格,大小,尺寸,容量',
   sweetness: 'sweetness,sweetness level,sugar level,sugar,甜度,糖度,糖量,糖',
@@ -25,8 +25,8 @@ const COLUMN_TITLES: Record<Column, string> = {
   milk: 'milk,milk base,milk type,奶底,奶基,奶类,牛奶,奶',
   syrup: 'syrup,syrups,糖浆,风味糖浆',
   addons: 'add-ons,add-on,toppings,topping,extras,小料,加料,配料',
-  price: `price,unit price,价格,单价,价钱,售价,價格,${ROW_TOTAL_TITLES}`,
-  kcal: 'kcal,calories,calorie,cal,cals,energy,热量,卡路里,千卡,大卡,能量,熱量',
+  price: `price,unit price,price per cup,价格,单价,价钱,售价,價格,${ROW_TOTAL_TITLES}`,
+  kcal: 'kcal,calories,calorie,cal,cals,energy (kcal),热量,卡路里,千卡,大卡,能量(kcal),能量(千卡),熱量',
   note: 'note,notes,comment,comments,memo,remark,remarks,备注,笔记,评价,说明,備註',
   quantity: 'quantity,qty,cups,count,数量,杯数,份数,數量',
 };

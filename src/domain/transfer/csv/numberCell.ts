@@ -4,7 +4,7 @@ import { createInvalid, createValid, type Result } from '../../result';
 
 export type NumberCellResult = Result<number, 'invalid_number' | 'negative_number' | 'too_large'>;
 
-export const MAX_QUANTITY = 99;
+const MAX_QUANTITY = 99;
 const MAX_CELL_LENGTH = 60;
 
 const CURRENCY =

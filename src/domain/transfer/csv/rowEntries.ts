@@ -1,9 +1,9 @@
 // Turns one row into entries, filling in the defaults.
 import { deriveBaseKcal, estimateCalories } from '../../calories';
 import { getDateKey } from '../../dates';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../limits';
-import { countCodePoints } from '../../text';
+import { getError, type Result } from '../../result';
 import type { DateKey, Drink, Entry, Serving, Timestamp, WallClockTime } from '../../types';
+import { parseName, parseNote, type TextError } from '../../validation';
 import type { Column, DateOrder } from '../types';
 import type { CellParsers } from './cellParsers';
 import type { DrinkFinder } from './knownDrinks';
@@ -51,12 +51,8 @@ function readConsumedAt(reader: RowReader, context: RowContext): WallClockTime {
   return `${dateKey}T${readTime(reader, parsers, date.timeText)}`;
 }
 
-function checkLength(reader: RowReader, column: Column, text: string, maxLength: number): void {
-  // A code point has one or two code units, so most lengths need no count.
-  if (
-    text.length > maxLength &&
-    (text.length > 2 * maxLength || countCodePoints(text) > maxLength)
-  ) {
+function checkLength(reader: RowReader, column: Column, text: Result<string, TextError>): void {
+  if (getError(text) === 'too_long') {
     reader.reject(column, 'too_long');
   }
 }
@@ -64,8 +60,8 @@ function checkLength(reader: RowReader, column: Column, text: string, maxLength:
 function readNames(reader: RowReader, defaultBrand: string): Pick<Entry, 'brand' | 'name'> {
   const brand = reader.getText('brand') || reader.applyDefault('brand', defaultBrand);
   const name = reader.getText('name');
-  checkLength(reader, 'brand', brand, MAX_NAME_LENGTH);
-  checkLength(reader, 'name', name, MAX_NAME_LENGTH);
+  checkLength(reader, 'brand', parseName(brand));
+  checkLength(reader, 'name', parseName(name));
   if (name === '') {
     reader.reject('name', 'missing_value');
   }
@@ -100,7 +96,7 @@ function readCupPrices(reader: RowReader, { parsers, hasRowTotals }: RowContext)
 function readNote(reader: RowReader): string {
   const lines = [reader.getText('note'), ...reader.unknownOptionLines];
   const note = lines.filter(line => line !== '').join('\n');
-  checkLength(reader, 'note', note, MAX_NOTE_LENGTH);
+  checkLength(reader, 'note', parseNote(note));
   return note;
 }
 

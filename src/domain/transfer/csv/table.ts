@@ -109,7 +109,7 @@ function readRows(text: string, layout: Layout): Result<Row[], ImportRefusal> {
 
 export function readTable(fileText: string): Result<Table, ImportRefusal> {
   const content = fileText.startsWith(BYTE_ORDER_MARK) ? fileText.slice(1) : fileText;
-  const isVerbatim = EXPORT_START.test(content);
+  const isVerbatim = EXPORT_START.test(content) && content.trimEnd().endsWith('"');
   // In an export every row ends with a quote, and Papa Parse skips the \r between it and the \n.
   const lines = isVerbatim ? content : content.replace(/\r\n?/g, '\n');
   const [hintLine = '', hintedDelimiter] = SEPARATOR_HINT.exec(lines) ?? [];

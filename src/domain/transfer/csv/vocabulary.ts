@@ -1,7 +1,7 @@
 import { normalizeText } from '../../text';
 
 /** Marks that stand for an empty cell. */
-const PLACEHOLDER = /^\s*(?:[-–—/]*|n\/a|null)\s*$/i;
+const PLACEHOLDER = /^(?:[-–—/]*|n\/a|null)$/i;
 const IGNORED_PUNCTUATION = /[_*:]|[.。]$/g;
 
 /** The form in which column titles and option words are compared. */
@@ -10,7 +10,7 @@ export function normalizeKeyword(text: string): string {
 }
 
 export function isPlaceholder(text: string): boolean {
-  return PLACEHOLDER.test(text);
+  return PLACEHOLDER.test(text.trim());
 }
 
 /** Splits a comma-separated list of words into keywords. */
