@@ -1,6 +1,6 @@
 import type { ProgressCallback } from './types';
 
-const CHUNK_SIZE = 1000;
+export const CHUNK_SIZE = 1000;
 
 /** Maps `items` one chunk at a time, and awaits `onProgress` after each chunk. */
 export async function mapChunks<Item, Output>(

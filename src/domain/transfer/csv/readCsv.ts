@@ -20,7 +20,8 @@ import { RowReader } from './rowReader';
 import { readTable, type Row, type Table } from './table';
 import { createExtraCellCheck, listUnknownColumns } from './tableShape';
 
-const DATE_PHASE_END = 0.2;
+const TABLE_PHASE_END = 0.25;
+const DATE_PHASE_END = 0.4;
 
 /** Timestamps ascend and end before `now`, so that cups of one minute keep the file's order. */
 function createTimestampSequence(now: Date): () => Timestamp {
@@ -42,7 +43,7 @@ async function readEntries(
       return;
     }
     if (hasExtraCells(row)) {
-      const value = truncateValue(row.cells.join(table.delimiter));
+      const value = truncateValue(row.cells.join(table.delimiter).trim());
       file.rowErrors.push({ rowNumber: row.rowNumber, column: null, code: 'extra_cells', value });
       return;
     }
@@ -71,7 +72,7 @@ export async function readCsv(
   options: ImportOptions,
   onProgress: ProgressCallback,
 ): Promise<ImportReadResult> {
-  const tableResult = readTable(text);
+  const tableResult = await readTable(text, scaleProgress(onProgress, 0, TABLE_PHASE_END));
   if (!tableResult.isValid) {
     return createRefusal(tableResult.error);
   }
@@ -84,7 +85,7 @@ export async function readCsv(
     : await inferDateOrder(
         table.rows.map(row => new RowReader(table, row).getValue('date')),
         parsers.date,
-        scaleProgress(onProgress, 0, DATE_PHASE_END),
+        scaleProgress(onProgress, TABLE_PHASE_END, DATE_PHASE_END),
       );
   if (!dateOrder.isValid) {
     return { status: 'ambiguous_dates', ...dateOrder.error };

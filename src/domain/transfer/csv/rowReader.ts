@@ -37,7 +37,9 @@ export class RowReader {
 
   /** Returns a cell of free text. */
   getText(column: Column): string {
-    return unescapeFormula(this.table.isVerbatim ? this.getCell(column) : this.getValue(column));
+    return unescapeFormula(
+      this.table.isVerbatim ? this.getCell(column) : this.getValue(column).replaceAll('\r\n', '\n'),
+    );
   }
 
   reject(column: Column, code: RowErrorCode): void {

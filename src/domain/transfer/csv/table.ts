@@ -4,9 +4,10 @@ import Papa from 'papaparse';
 import { MAX_IMPORT_ENTRY_COUNT } from '../../limits';
 import { createInvalid, createValid, type Result } from '../../result';
 import { TOO_MANY_ENTRIES } from '../results';
-import type { ImportRefusal } from '../types';
+import type { ImportRefusal, ProgressCallback } from '../types';
 import { BYTE_ORDER_MARK, EXPORT_HEADER } from './format';
 import { countKnownColumns, findMissingColumn, parseHeader, type Header } from './header';
+import { parseRowChunk } from './rowChunks';
 
 export type Row = { rowNumber: number; cells: string[] };
 
@@ -25,7 +26,7 @@ const DELIMITERS = [',', ';', '\t', '|', '，'];
 const HEADER_SEARCH_LENGTH = 20_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
 /** Excel's separator hint, which a spreadsheet does not show as a row. */
-const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
+const SEPARATOR_HINT = /^"?sep=(.)"?\r?\n/i;
 const TOTAL_LABEL =
   /^\s*(?:(?:grand |sub-?)?totals?|sum|合计|总计|小计|总和|共计|汇总)\s*[:：]?\s*$/i;
 const EXPORT_START = new RegExp(`^${EXPORT_HEADER}\\r?\\n`);
@@ -74,44 +75,52 @@ function isDataRow(cells: string[], { titles, indexes }: Header): boolean {
     return true;
   }
   const firstText = cells.find(hasText);
+  if (firstText === undefined || TOTAL_LABEL.test(firstText)) {
+    return false;
+  }
   // A header in the middle of a file starts a second file that was appended to it.
-  const isRepeatedHeader = titles.every((title, index) => cells[index]?.trim() === title);
-  return firstText !== undefined && !TOTAL_LABEL.test(firstText) && !isRepeatedHeader;
+  return !titles.every((title, index) => cells[index]?.trim() === title);
 }
 
-function readRows(text: string, layout: Layout): Result<Row[], ImportRefusal> {
+async function readRows(
+  text: string,
+  { header, headerRowNumber, delimiter }: Layout,
+  onProgress: ProgressCallback,
+): Promise<Result<Row[], ImportRefusal>> {
   const rows: Row[] = [];
   let rowNumber = 0;
-  let refusal: ImportRefusal | undefined;
-  Papa.parse<string[]>(text, {
-    delimiter: layout.delimiter,
-    newline: '\n',
-    // The fast mode splits the whole text before the first step, which delays a refusal.
-    fastMode: false,
-    step: ({ data: cells, errors }, parser) => {
+  let offset = 0;
+  while (offset < text.length) {
+    const chunk = parseRowChunk(text, offset, delimiter);
+    if (chunk.brokenRowIndex !== undefined) {
+      return createInvalid({
+        code: 'broken_quotes',
+        rowNumber: rowNumber + chunk.brokenRowIndex + 1,
+      });
+    }
+    for (const cells of chunk.rows) {
       rowNumber += 1;
-      if (errors.length > 0) {
-        refusal = { code: 'broken_quotes', rowNumber };
-      } else if (rowNumber > layout.headerRowNumber && isDataRow(cells, layout.header)) {
+      if (rowNumber > headerRowNumber && isDataRow(cells, header)) {
         rows.push({ rowNumber, cells });
-        refusal = rows.length > MAX_IMPORT_ENTRY_COUNT ? TOO_MANY_ENTRIES : undefined;
       }
-      if (refusal) {
-        parser.abort();
-      }
-    },
-  });
-  if (refusal) {
-    return createInvalid(refusal);
+    }
+    if (rows.length > MAX_IMPORT_ENTRY_COUNT) {
+      return createInvalid(TOO_MANY_ENTRIES);
+    }
+    offset = chunk.endOffset;
+    await onProgress(offset / text.length);
   }
   return rows.length > 0 ? createValid(rows) : createInvalid({ code: 'empty' });
 }
 
-export function readTable(fileText: string): Result<Table, ImportRefusal> {
+export async function readTable(
+  fileText: string,
+  onProgress: ProgressCallback,
+): Promise<Result<Table, ImportRefusal>> {
   const content = fileText.startsWith(BYTE_ORDER_MARK) ? fileText.slice(1) : fileText;
   const isVerbatim = EXPORT_START.test(content) && content.trimEnd().endsWith('"');
-  // In an export every row ends with a quote, and Papa Parse skips the \r between it and the \n.
-  const lines = isVerbatim ? content : content.replace(/\r\n?/g, '\n');
+  // Rows are split at \n. Papa Parse skips a \r after a closing quote, and other cells are trimmed.
+  const lines = isVerbatim ? content : content.replace(/\r(?!\n)/g, '\n');
   const [hintLine = '', hintedDelimiter] = SEPARATOR_HINT.exec(lines) ?? [];
   const text = lines.slice(hintLine.length);
 
@@ -124,6 +133,7 @@ export function readTable(fileText: string): Result<Table, ImportRefusal> {
   if (column) {
     return createInvalid({ code: 'missing_column', column });
   }
-  const rows = readRows(isVerbatim ? text : removeSpacesBeforeQuotes(text, delimiter), layout);
+  const tableText = isVerbatim ? text : removeSpacesBeforeQuotes(text, delimiter);
+  const rows = await readRows(tableText, layout, onProgress);
   return rows.isValid ? createValid({ header, rows: rows.value, delimiter, isVerbatim }) : rows;
 }

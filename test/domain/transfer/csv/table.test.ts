@@ -1,4 +1,4 @@
-import { readLines, readReadyFile, readRow } from '../support';
+import { readLines, readReadyFile, readRow, readText } from '../support';
 
 const MOCHA = { dateKey: '2026-11-05', name: 'Mocha', priceCents: 1800 };
 
@@ -30,6 +30,26 @@ describe('layout', () => {
   it('numbers rows as a spreadsheet does', async () => {
     const file = await readLines('sep=,', 'Title', '', 'date,name', '2026-11-05,"A', 'B"', 'x,C');
     expect(file.rowErrors).toMatchObject([{ rowNumber: 5, value: 'x' }]);
+  });
+});
+
+describe('a file of several thousand rows', () => {
+  const notes = Array.from({ length: 2500 }, (_, index) => `${index}\n,${'x'.repeat(index % 400)}`);
+  const rows = notes.map(note => `2026-11-05,Mocha,"${note}"`);
+
+  it('keeps every multi-line cell whole', async () => {
+    const { entries } = await readLines('date,name,note', ...rows);
+    expect(entries.map(entry => entry.note)).toEqual(notes);
+  });
+
+  it('numbers a late row, even if rows start with a byte order mark', async () => {
+    const file = await readLines('date,name,note', ...rows.map(row => `\ufeff${row}`), 'x,Mocha');
+    expect(file.rowErrors).toMatchObject([{ rowNumber: 2502 }]);
+  });
+
+  it('numbers a late row with broken quotes', async () => {
+    const result = await readText(['date,name,note', ...rows, '2026-11-05,"Mocha'].join('\n'));
+    expect(result.refusal).toEqual({ code: 'broken_quotes', rowNumber: 2502 });
   });
 });
 
