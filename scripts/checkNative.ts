@@ -1,5 +1,6 @@
 import { checkAndroidPermissions } from './native/checkAndroidPermissions';
 import { checkAndroidResources } from './native/checkAndroidResources';
+import { checkColors } from './native/checkColors';
 import { checkAutolinking, checkCodegen, readLinkedPackages } from './native/checkLinking';
 import {
   checkAssetCatalog,
@@ -20,6 +21,7 @@ const checks: Record<string, () => void> = {
   'iOS Info.plist and translations': checkInfoPlist,
   'iOS privacy manifest': checkPrivacyManifest,
   'iOS asset catalog and launch screen': checkAssetCatalog,
+  'native colors': checkColors,
 };
 
 for (const [name, runCheck] of Object.entries(checks)) {

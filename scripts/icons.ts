@@ -3,10 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import { COLORS } from '../src/theme/colors';
 import { ICON_SPECS, type IconSpec } from './native/iconSpecs';
-
-// Equal to ic_launcher_background in the Android colors.xml.
-const BACKGROUND_COLOR = '#F8DFC4';
 
 function createIconHtml({ artwork, artworkScale, background }: IconSpec): string {
   const artworkSvg = readFileSync(`scripts/native/artwork/${artwork}.svg`, 'utf8');
@@ -15,7 +13,7 @@ function createIconHtml({ artwork, artworkScale, background }: IconSpec): string
     : '';
   return `
     <style>
-      div { position: fixed; background: ${BACKGROUND_COLOR} }
+      div { position: fixed; background: ${COLORS.light.primaryContainer} }
       svg { position: fixed; inset: 0; margin: auto; width: ${artworkScale * 100}% }
     </style>
     ${backgroundHtml}${artworkSvg}`;

@@ -2,9 +2,16 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parse, parseOpenStep } from 'plist';
+import { parse } from 'plist';
 
-import { assertFileExists, listFiles, readJson, readText, readXml } from './files';
+import {
+  assertFileExists,
+  listFiles,
+  parseOpenStepPlist,
+  readJson,
+  readText,
+  readXml,
+} from './files';
 import { IOS_APP_ICON } from './iconSpecs';
 import { FONT_DIRECTORY, IOS_ASSET_DIRECTORY, IOS_SOURCE_DIRECTORY } from './paths';
 
@@ -39,7 +46,7 @@ export function checkInfoPlist(): void {
   for (const language of info.CFBundleLocalizations) {
     const stringsPath = `${IOS_SOURCE_DIRECTORY}/${language}.lproj/InfoPlist.strings`;
     // A strings file is an OpenStep dictionary without its braces.
-    const strings = parseOpenStep(`{${readText(stringsPath)}}`) as Record<string, string>;
+    const strings = parseOpenStepPlist<Record<string, string>>(`{${readText(stringsPath)}}`);
     for (const key of ['CFBundleDisplayName', ...usageKeys]) {
       assert.ok(strings[key], `${stringsPath} has no value for ${key}`);
     }

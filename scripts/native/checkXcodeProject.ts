@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
-import { parseOpenStep } from 'plist';
-
-import { assertFileExists, listFiles, readJson, readText, readXml } from './files';
+import {
+  assertFileExists,
+  listFiles,
+  parseOpenStepPlist,
+  readJson,
+  readText,
+  readXml,
+} from './files';
 import { FONT_DIRECTORY, IOS_SOURCE_DIRECTORY } from './paths';
 
 const PROJECT_DIRECTORY = 'ios/Cupful.xcodeproj';
@@ -21,6 +26,8 @@ type ProjectObject = {
 };
 
 type ProjectObjects = Record<string, ProjectObject>;
+
+type Project = { objects: ProjectObjects; rootObject: string };
 
 /** Returns the files in the group tree below `id`, except build products and CocoaPods' files. */
 function listProjectFiles(
@@ -83,10 +90,7 @@ function checkVersion(objects: ProjectObjects): void {
 }
 
 export function checkXcodeProject(): void {
-  const { objects, rootObject } = parseOpenStep(readText(PROJECT_PATH)) as {
-    objects: ProjectObjects;
-    rootObject: string;
-  };
+  const { objects, rootObject } = parseOpenStepPlist<Project>(readText(PROJECT_PATH));
   checkObjectIds(objects);
   checkFiles(objects, objects[rootObject]?.mainGroup ?? '');
   checkVersion(objects);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { parse as parseOpenStep } from '@bacons/xcode/json';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 export type XmlElement = { tagName: string; attributes: Record<string, string>; text: string };
@@ -22,6 +23,11 @@ export function readText(filePath: string): string {
 
 export function readJson<Value>(filePath: string): Value {
   return JSON.parse(readText(filePath));
+}
+
+/** Parses the property list syntax of project.pbxproj and of strings files. */
+export function parseOpenStepPlist<Value>(text: string): Value {
+  return parseOpenStep(text) as Value;
 }
 
 /** Returns the paths below `directory`, at any depth, that end in `suffix`. */

@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { COLORS } from '../../../src/theme/colors';
 import { registerNativeModule } from './nativeModules';
 
 const { openPicker } = registerNativeModule('RNDatePicker', { openPicker: jest.fn() });
@@ -57,6 +58,15 @@ test.each(['en', 'zh'])('shows a 24-hour clock in language %s', language => {
   const { locale, is24hourSource } = openPicker.mock.lastCall[0];
   expect(is24hourSource).toBe('locale');
   expect(new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12).toBe(false);
+});
+
+test.each(['light', 'dark'])('uses the primary color of the %s theme', colorScheme => {
+  render(<DateTimePicker {...props} colorScheme={colorScheme} />);
+  const { primary } = COLORS[colorScheme];
+  expect(openPicker.mock.lastCall[0]).toMatchObject({
+    buttonColor: primary,
+    dividerColor: primary,
+  });
 });
 
 test('does not open again on a later render', () => {
