@@ -1,6 +1,6 @@
 import drinkRecords from '../assets/catalog/drinks.json';
 import type { ImageKey } from './artwork';
-import { getBrand } from './brands';
+import { BRANDS, getBrand } from './brands';
 import { toDrinkDefaults } from './serving';
 import type { Drink, DrinkType, Language, LocalizedText, Serving } from './types';
 
@@ -22,6 +22,11 @@ export type CatalogDrink = Serving & {
 };
 
 export const CATALOG = drinkRecords as readonly CatalogDrink[];
+
+const CATALOG_BRAND_IDS = new Set(CATALOG.map(drink => drink.brandId));
+
+/** The brands that have drinks in the catalog. */
+export const CATALOG_BRANDS = BRANDS.filter(brand => CATALOG_BRAND_IDS.has(brand.id));
 
 const CATALOG_BY_ID = new Map(CATALOG.map(drink => [drink.id, drink]));
 const CATALOG_TIMESTAMP = new Date(0).toISOString();

@@ -32,6 +32,10 @@ export function getMonthIndex(key: MonthKey | DateKey): number {
   return Number(key.slice(5, 7)) - 1;
 }
 
+export function getDayOfMonth(dateKey: DateKey): number {
+  return Number(dateKey.slice(8, 10));
+}
+
 /** `monthIndex` may lie outside 0 to 11: 12 is January of the next year. */
 export function createMonthKey(year: number, monthIndex: number): MonthKey {
   const yearOffset = Math.floor(monthIndex / 12);
@@ -44,13 +48,17 @@ export function createDateKey(monthKey: MonthKey, day: number): DateKey {
 
 /** Returns local noon of the date, a time that no daylight-saving change skips. */
 export function parseDateKey(dateKey: DateKey): Date {
-  const day = Number(dateKey.slice(8, 10));
-  return new Date(getYear(dateKey), getMonthIndex(dateKey), day, 12);
+  return new Date(getYear(dateKey), getMonthIndex(dateKey), getDayOfMonth(dateKey), 12);
 }
 
 /** Returns the instant at which the local clock shows `timeOfDay` (`HH:mm`) on the date. */
 export function parseLocalTime(dateKey: DateKey, timeOfDay: string): Date {
   return parseISO(`${dateKey}T${timeOfDay}`);
+}
+
+/** Returns `timeOfDay` (`HH:mm`) on a date on which no time zone skips an hour. */
+export function parseTimeOfDay(timeOfDay: string): Date {
+  return parseLocalTime('2025-01-15', timeOfDay);
 }
 
 export function getMonthKey(dateKey: DateKey): MonthKey {
@@ -104,6 +112,6 @@ export function isWallClockTime(text: string): boolean {
   if (!WALL_CLOCK_PATTERN.test(text)) {
     return false;
   }
-  const day = Number(text.slice(8, 10));
+  const day = getDayOfMonth(text);
   return day <= 28 || day <= countDaysInMonth(getMonthKey(text));
 }

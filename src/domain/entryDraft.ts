@@ -56,8 +56,12 @@ export function estimateDraftCalories(draft: EntryDraft): number {
 }
 
 /** The drink's own artwork does not suit another type, which then gets that type's default. */
-export function getDraftImageKey({ drink, type }: EntryDraft): Entry['imageKey'] {
-  return type === drink.type ? drink.imageKey : null;
+export function getDrawnDrink({
+  drink,
+  type,
+  serving,
+}: Pick<EntryDraft, 'drink' | 'type' | 'serving'>): Pick<Entry, 'type' | 'imageKey'> & Serving {
+  return { ...serving, type, imageKey: type === drink.type ? drink.imageKey : null };
 }
 
 export function resetCalories(draft: EntryDraft): EntryDraft {
@@ -120,9 +124,7 @@ export function parseEntryDraft(
   }
   return createValid({
     ...draft.drink,
-    ...draft.serving,
-    type: draft.type,
-    imageKey: getDraftImageKey(draft),
+    ...getDrawnDrink(draft),
     consumedAt: draft.consumedAt,
     dateKey,
     priceCents: price.value,

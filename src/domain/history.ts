@@ -2,7 +2,7 @@ import { findBrand, getBrandKey, listBrandNames } from './brands';
 import { findCatalogDrink } from './catalog';
 import { listMonths, sortNewestFirst } from './log';
 import { memoizeByReference, memoizeByText } from './memoize';
-import { isInRange, type DateRange } from './periods';
+import { isInRange, type Period } from './periods';
 import { normalizeName, normalizeText, splitTerms } from './text';
 import type { DrinkType, EntriesByMonth, Entry } from './types';
 
@@ -12,7 +12,7 @@ export type HistoryFilter = {
   type?: DrinkType;
   rating?: number;
   brand?: string;
-  range?: DateRange;
+  period?: Period;
 };
 
 const getBrandText = memoizeByText(brandName => {
@@ -57,7 +57,7 @@ function filterByTerms(monthEntries: readonly Entry[], terms: string[]): readonl
 
 /** The entries that match `filter`, newest first. Every term of the query must match. */
 export function filterHistory(log: EntriesByMonth, filter: HistoryFilter): Entry[] {
-  const { type, rating, brand, range } = filter;
+  const { type, rating, brand, period } = filter;
   const terms = splitTerms(filter.query);
   const brandKey = brand === undefined ? undefined : getBrandKey(brand);
   const matches = ([] as Entry[]).concat(
@@ -67,7 +67,7 @@ export function filterHistory(log: EntriesByMonth, filter: HistoryFilter): Entry
     entry =>
       (type === undefined || entry.type === type) &&
       (rating === undefined || entry.rating === rating) &&
-      (range === undefined || isInRange(entry.dateKey, range)) &&
+      (period === undefined || isInRange(entry.dateKey, period)) &&
       (brandKey === undefined || getBrandKey(entry.brand) === brandKey),
   );
 }

@@ -3,6 +3,7 @@ export const MAX_KCAL = 3000;
 export const MAX_ADD_ON_COUNT = 6;
 export const MAX_SYRUP_PUMPS = 5;
 export const MAX_RATING = 5;
+export const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 // Lengths count code points.
 export const MAX_NAME_LENGTH = 40;

@@ -36,7 +36,7 @@ function toSnapshot({ id, brand, name, type, imageKey, baseKcal }: Drink): Drink
   return { drinkId: id, brand, name, type, imageKey, baseKcal };
 }
 
-function createDefaultPrefill(drink: Drink, currency: string): Prefill {
+export function createDefaultPrefill(drink: Drink, currency: string): Prefill {
   const serving = getDefaultServing(drink);
   const hasPrice = drink.source === 'custom' || currency === YUAN_SYMBOL;
   return {

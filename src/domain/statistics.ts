@@ -23,13 +23,14 @@ export type Statistics = {
   /** The same for the comparison range, or null when that range has no entries. */
   previousFigures: Totals | null;
   elapsedDayCount: number;
+  comparedDayCount: number;
   buckets: Bucket[];
 };
 
 /** The previous period, cut to the same number of elapsed days while `period` is running. */
 function getComparisonRange(period: Period, todayKey: DateKey): DateRange {
   const previous = getPreviousPeriod(period);
-  if (period.endKey <= todayKey) {
+  if (period.endKey < todayKey) {
     return previous;
   }
   const endKey = shiftDateKey(previous.startKey, countElapsedDays(period, todayKey) - 1);
@@ -65,6 +66,7 @@ export function computeStatistics(
     previousFigures:
       previousTotals.cupCount > 0 ? applyMode(previousTotals, comparisonRange) : null,
     elapsedDayCount: countElapsedDays(period, todayKey),
+    comparedDayCount: countElapsedDays(comparisonRange, todayKey),
     buckets,
   };
 }
