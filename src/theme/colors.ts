@@ -1,0 +1,71 @@
+const LIGHT_COLORS = {
+  background: '#FFF9F2',
+  surface: '#FFFFFF',
+  surfaceContainer: '#FBF0E2',
+  surfaceContainerHigh: '#F4E5D2',
+  primary: '#7A4A2B',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#F8DFC4',
+  onPrimaryContainer: '#33190A',
+  onSurface: '#251A12',
+  onSurfaceVariant: '#6B5A4C',
+  /** The faintest text that keeps a contrast of 4.5:1 on `surface`. */
+  onSurfaceMuted: '#80746A',
+  outline: '#9A8672',
+  outlineVariant: '#E8D9C7',
+  inverseSurface: '#33261C',
+  inverseOnSurface: '#FBF0E2',
+  inversePrimary: '#F0BC91',
+  success: '#4C7044',
+  error: '#B3382A',
+  onError: '#FFFFFF',
+  errorContainer: '#FFDED8',
+  onErrorContainer: '#5A140C',
+  milk_tea: '#C48240',
+  coffee: '#6A3E24',
+  other: '#739C52',
+  artworkBackground: '#FBF0E2',
+  /** Behind artwork on a tinted card: the dark outline needs a light ground only in dark mode. */
+  artworkBackdrop: 'transparent',
+  onArtwork: '#4A2C1A',
+  badge: '#7A4A2B',
+  onBadge: '#FFFFFF',
+  scrim: 'rgba(25, 19, 14, 0.45)',
+};
+
+export type ColorRole = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorRole, string>;
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  background: '#19130E',
+  surface: '#261E17',
+  surfaceContainer: '#30261D',
+  surfaceContainerHigh: '#3C3025',
+  primary: '#F0BC91',
+  onPrimary: '#45240C',
+  primaryContainer: '#5C3A20',
+  onPrimaryContainer: '#FFDFC4',
+  onSurface: '#F3E7DA',
+  onSurfaceVariant: '#C4B3A2',
+  onSurfaceMuted: '#948576',
+  outline: '#8C7A68',
+  outlineVariant: '#44372B',
+  inverseSurface: '#F3E7DA',
+  inverseOnSurface: '#251A12',
+  inversePrimary: '#7A4A2B',
+  success: '#B0D4A0',
+  error: '#FFB4A8',
+  onError: '#5A140C',
+  errorContainer: '#6B1F15',
+  onErrorContainer: '#FFDED8',
+  milk_tea: '#E5AE73',
+  coffee: '#A9764F',
+  other: '#A5C888',
+  artworkBackground: '#D9C0A3',
+  artworkBackdrop: '#D9C0A3',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };

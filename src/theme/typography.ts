@@ -1,0 +1,32 @@
+import type { TextStyle } from 'react-native';
+
+export const FONT_FAMILY = 'Nunito';
+
+type TextVariantStyle = Pick<TextStyle, 'fontFamily' | 'fontWeight'> & {
+  fontSize: number;
+  lineHeight: number;
+};
+
+function createVariant(
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: '500' | '700' | '800',
+): TextVariantStyle {
+  return { fontFamily: FONT_FAMILY, fontSize, lineHeight, fontWeight };
+}
+
+export const TEXT_VARIANTS = {
+  display: createVariant(46, 56, '800'),
+  title: createVariant(28, 36, '800'),
+  figure: createVariant(24, 30, '800'),
+  header: createVariant(20, 26, '800'),
+  section: createVariant(16, 22, '700'),
+  bodyLarge: createVariant(16, 22, '500'),
+  label: createVariant(14, 20, '700'),
+  body: createVariant(14, 20, '500'),
+  captionStrong: createVariant(12, 16, '700'),
+  caption: createVariant(12, 16, '500'),
+  badge: createVariant(10, 14, '800'),
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
