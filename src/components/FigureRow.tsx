@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTextOverflow } from '../hooks/useTextOverflow';
+import type { ColorRole } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Longer values use the smaller variant, so that `¥1,234.50` still fits a third of the card. */
+const MAX_LARGE_VALUE_LENGTH = 6;
+
+export type Figure = { label: string; value: string; footer?: ReactNode; onPress?: () => void };
+
+type Props = { figures: Figure[]; labelColor?: ColorRole };
+
+/** Labelled figures side by side, or one below the other when they do not fit. */
+export function FigureRow({ figures, labelColor = 'onSurfaceVariant' }: Props): ReactNode {
+  const maxLength = Math.max(...figures.map(figure => figure.value.length));
+  const variant = maxLength > MAX_LARGE_VALUE_LENGTH ? 'header' : 'figure';
+  const { hasOverflowed, checkLayout } = useTextOverflow(variant, String(maxLength));
+  const columnStyle = [styles.figure, !hasOverflowed && styles.column];
+
+  return (
+    <View style={[styles.figures, !hasOverflowed && styles.row]}>
+      {figures.map(({ label, value, footer, onPress }) => {
+        const content = (
+          <>
+            <Text variant="captionStrong" color={labelColor}>
+              {label}
+            </Text>
+            <Text variant={variant} onLayout={checkLayout}>
+              {value}
+            </Text>
+            {footer}
+          </>
+        );
+        return onPress ? (
+          <Touchable key={label} onPress={onPress} style={columnStyle}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} accessible style={columnStyle}>
+            {content}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  figure: { gap: 2 },
+  column: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type TextInputProps,
+} from 'react-native';
+
+import { RADII, SPACING } from '../theme/tokens';
+import { TEXT_VARIANTS } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+import { ErrorText } from './ErrorText';
+import { Text } from './Text';
+
+type Props = Omit<TextInputProps, 'style'> & {
+  label: string;
+  error?: string;
+  /** A tinted field with large digits. */
+  isFigure?: boolean;
+  prefix?: string;
+  /** Shown at the end of the label's line. */
+  accessory?: ReactNode;
+  onLabelLayout?: (event: LayoutChangeEvent) => void;
+};
+
+export function TextField({
+  label,
+  error,
+  isFigure = false,
+  prefix,
+  accessory,
+  onLabelLayout,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const input = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const variant = isFigure ? 'figure' : 'bodyLarge';
+  // A line height on an iOS text input moves its text off center.
+  const { fontFamily, fontSize, fontWeight } = TEXT_VARIANTS[variant];
+  const backgroundColor = isFigure ? colors.surfaceContainer : colors.surface;
+  const idleBorderColor = isFigure ? backgroundColor : colors.outlineVariant;
+  const validBorderColor = isFocused ? colors.primary : idleBorderColor;
+
+  return (
+    <View style={styles.field}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => input.current?.focus()}
+        style={[
+          styles.frame,
+          { backgroundColor, borderColor: error ? colors.error : validBorderColor },
+        ]}
+      >
+        <View style={styles.labelRow}>
+          <Text aria-hidden variant="caption" color="onSurfaceVariant" onLayout={onLabelLayout}>
+            {label}
+          </Text>
+          {accessory}
+        </View>
+        <View style={styles.inputRow}>
+          {prefix !== undefined && (
+            <Text aria-hidden variant={variant}>
+              {prefix}
+            </Text>
+          )}
+          <TextInput
+            {...inputProps}
+            ref={input}
+            aria-label={label}
+            placeholderTextColor={colors.onSurfaceVariant}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, { fontFamily, fontSize, fontWeight, color: colors.onSurface }]}
+          />
+        </View>
+      </Pressable>
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  frame: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.field,
+  },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+  inputRow: { flexDirection: 'row', alignItems: 'center' },
+  // The frame's border shows the focus.
+  input: { flex: 1, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});

@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CATALOG_BRANDS } from '../../domain/catalog';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { DrinkCategory } from '../../state/drinkSelectors';
+import { Chip } from '../Chip';
+import { HorizontalScroller } from '../HorizontalScroller';
+
+type Props = {
+  category: DrinkCategory;
+  hasRecentDrinks: boolean;
+  onChange: (category: DrinkCategory) => void;
+};
+
+export const CategoryChips = memo(function CategoryChipsBase({
+  category,
+  hasRecentDrinks,
+  onChange,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  const chips: { value: DrinkCategory; label: string }[] = [
+    ...(hasRecentDrinks ? [{ value: 'recent' as const, label: t('addDrink.recent') }] : []),
+    { value: 'popular', label: t('addDrink.popular') },
+    { value: 'custom', label: t('addDrink.custom') },
+    ...CATALOG_BRANDS.map(brand => ({ value: brand, label: brand.name[language] })),
+  ];
+  return (
+    <HorizontalScroller>
+      {chips.map(({ value, label }) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          isSelected={value === category}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </HorizontalScroller>
+  );
+});

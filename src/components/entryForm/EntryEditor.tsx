@@ -1,0 +1,96 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { changeServing, changeType, type EntryDraft } from '../../domain/entryDraft';
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
+import type { Entry } from '../../domain/types';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useFieldErrorText } from '../../hooks/useFieldErrorText';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { DeleteEntryDialog } from '../drinks/DeleteEntryDialog';
+import { ErrorText } from '../ErrorText';
+import { FormScreen } from '../form/FormScreen';
+import { ServingFields } from '../form/ServingFields';
+import { TypeSelector } from '../form/TypeSelector';
+import { ScreenScrollView } from '../layout/ScreenScrollView';
+import { TextField } from '../TextField';
+import { EntryFigures } from './EntryFigures';
+import { EntryHeadline } from './EntryHeadline';
+import { RatingField } from './RatingField';
+
+type Props = { initialDraft: EntryDraft; editedEntry?: Entry };
+
+export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const describeError = useFieldErrorText();
+  const form = useEntryForm(initialDraft, editedEntry);
+  const { draft, setDraft, errors } = form;
+  const scrollView = useRef<ScrollView>(null);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  // On a small phone the keyboard leaves room for the note and Save, but not for the figures too.
+  const isTypingNote = useIsKeyboardVisible() && isNoteFocused;
+
+  function keepNoteInView(): void {
+    if (isTypingNote) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
+  function saveOrShowErrors(): void {
+    Keyboard.dismiss();
+    if (errors.date) {
+      scrollView.current?.scrollTo({ y: 0 });
+    } else if (errors.note) {
+      scrollView.current?.scrollToEnd();
+    }
+    form.saveDraft();
+  }
+
+  return (
+    <FormScreen
+      title={t(editedEntry ? 'form.editTitle' : 'form.newTitle')}
+      form={form}
+      figures={!isTypingNote && <EntryFigures draft={draft} errors={errors} onChange={setDraft} />}
+      onSave={saveOrShowErrors}
+      onDelete={editedEntry && (() => setIsConfirmingDelete(true))}
+    >
+      <ScreenScrollView
+        ref={scrollView}
+        onLayout={keepNoteInView}
+        onContentSizeChange={keepNoteInView}
+      >
+        <EntryHeadline
+          draft={draft}
+          onChangeTime={consumedAt => setDraft({ ...draft, consumedAt })}
+        />
+        <ErrorText message={errors.date && t('fieldErrors.future_date')} />
+        <TypeSelector type={draft.type} onChange={type => setDraft(changeType(draft, type))} />
+        <ServingFields
+          type={draft.type}
+          serving={draft.serving}
+          onChange={serving => setDraft(changeServing(draft, serving))}
+        />
+        <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
+        <TextField
+          multiline
+          label={t('form.note')}
+          placeholder={t('form.optional')}
+          value={draft.note}
+          onChangeText={note => setDraft({ ...draft, note })}
+          onFocus={() => setIsNoteFocused(true)}
+          onBlur={() => setIsNoteFocused(false)}
+          error={describeError(errors.note, MAX_NOTE_LENGTH)}
+        />
+      </ScreenScrollView>
+      {editedEntry && isConfirmingDelete && (
+        <DeleteEntryDialog
+          entry={editedEntry}
+          onConfirm={form.deleteEditedEntry}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { ColorRole } from '../../theme/colors';
+import { SPACING } from '../../theme/tokens';
+import { Text } from '../Text';
+import { ChartBars, PLOT_HEIGHT } from './ChartBars';
+import { ChartTooltip } from './ChartTooltip';
+
+const MAX_AXIS_FONT_SCALE = 1.4;
+
+export type BarLabels = {
+  /** Empty for a bar without a label on the axis. */
+  axis: string;
+  short: string;
+  full: string;
+};
+
+type Props = {
+  values: number[];
+  labels: BarLabels[];
+  axisMaximum: number;
+  color: ColorRole;
+  formatValue: (value: number) => string;
+  formatAxisValue: (value: number) => string;
+  onOpenBar: (index: number) => void;
+};
+
+function AxisText({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
+      {children}
+    </Text>
+  );
+}
+
+export function BarChart({
+  values,
+  labels,
+  axisMaximum,
+  color,
+  formatValue,
+  formatAxisValue,
+  onOpenBar,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const formatBar = (index: number): string => formatValue(values[index] ?? 0);
+
+  return (
+    <View>
+      <View style={styles.tooltipSlot}>
+        {selectedIndex !== null && (
+          <ChartTooltip
+            text={`${labels[selectedIndex]?.short} · ${formatBar(selectedIndex)}`}
+            accessibleName={t('stats.openBucket', { period: labels[selectedIndex]?.full })}
+            position={(selectedIndex + 0.5) / values.length}
+            onPress={() => onOpenBar(selectedIndex)}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        <View style={styles.plot}>
+          <ChartBars
+            fractions={values.map(value => value / axisMaximum)}
+            color={color}
+            selectedIndex={selectedIndex}
+          />
+          <View aria-hidden style={styles.row}>
+            {labels.map((label, index) => (
+              <View key={index} style={styles.slot}>
+                {label.axis !== '' && (
+                  <View style={styles.axisLabel}>
+                    <AxisText>{label.axis}</AxisText>
+                  </View>
+                )}
+              </View>
+            ))}
+          </View>
+          <View style={[StyleSheet.absoluteFill, styles.row]}>
+            {labels.map((label, index) => (
+              <Pressable
+                key={index}
+                role="button"
+                aria-label={`${label.full}, ${formatBar(index)}`}
+                onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
+                style={styles.slot}
+              />
+            ))}
+          </View>
+        </View>
+        <View aria-hidden style={styles.valueAxis}>
+          {[1, 0.5, 0].map(fraction => (
+            <AxisText key={fraction}>{formatAxisValue(axisMaximum * fraction)}</AxisText>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tooltipSlot: { minHeight: 28 },
+  row: { flexDirection: 'row' },
+  plot: { flex: 1 },
+  slot: { flex: 1, minWidth: 0, alignItems: 'center' },
+  // Wider than its slot, since a label needs more room than one of 31 bars has.
+  axisLabel: { width: 48, alignItems: 'center', paddingTop: SPACING.xs },
+  // Half a line taller at each end, so that the labels center on the grid lines.
+  valueAxis: {
+    minWidth: 36,
+    height: PLOT_HEIGHT + 16,
+    marginTop: -8,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingLeft: 6,
+  },
+});

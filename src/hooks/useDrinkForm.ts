@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { parseDrinkDraft, type DrinkDraft, type DrinkErrors } from '../domain/drinkDraft';
+import { getError } from '../domain/result';
+import type { Drink } from '../domain/types';
+import { createDrink, deleteDrink, updateDrink } from '../state/drinkThunks';
+import { messageShown, type MessageCode } from '../state/noticesSlice';
+import { selectLanguage } from '../state/selectors';
+import { useAppDispatch, useAppSelector } from './redux';
+import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+import { useSubmit } from './useSubmit';
+
+export type DrinkForm = {
+  draft: DrinkDraft;
+  setDraft: (draft: DrinkDraft) => void;
+  errors: DrinkErrors;
+  isSubmitting: boolean;
+  failureCode: MessageCode | null;
+  leaveGuard: LeaveGuard;
+  /** Returns false when a field is invalid. */
+  saveDraft: () => boolean;
+  deleteEditedDrink: (drink: Drink) => void;
+};
+
+type Options = {
+  initialDraft: DrinkDraft;
+  /** Undefined for a new drink. */
+  editedDrink?: Drink;
+  onSaved: (drink: Drink) => void;
+};
+
+export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): DrinkForm {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const language = useAppSelector(selectLanguage);
+  const { isSubmitting, failureCode, submit } = useSubmit();
+  const [draft, setDraft] = useState(initialDraft);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+  const result = parseDrinkDraft(draft, language);
+
+  function saveDraft(): boolean {
+    setHasTriedToSave(true);
+    if (result.isValid) {
+      submit(async () => {
+        const drink = await dispatch(
+          editedDrink ? updateDrink(editedDrink, result.value) : createDrink(result.value),
+        );
+        leaveGuard.leaveWithoutAsking(() => onSaved(drink));
+      });
+    }
+    return result.isValid;
+  }
+
+  function deleteEditedDrink(drink: Drink): void {
+    submit(async () => {
+      await dispatch(deleteDrink(drink.id));
+      dispatch(messageShown('drinkDeleted'));
+      leaveGuard.leaveWithoutAsking(() => navigation.goBack());
+    }, 'deleteFailed');
+  }
+
+  return {
+    draft,
+    setDraft,
+    // Uncommitted pinyin makes a name look too long, so errors wait for the first Save.
+    errors: (hasTriedToSave && getError(result)) || {},
+    isSubmitting,
+    failureCode,
+    leaveGuard,
+    saveDraft,
+    deleteEditedDrink,
+  };
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { toDateKey } from '../domain/dates';
+import { parseEntryDraft, type EntryDraft, type EntryErrors } from '../domain/entryDraft';
+import { getError } from '../domain/result';
+import type { Entry } from '../domain/types';
+import { createEntry, deleteEntry, updateEntry } from '../state/entryThunks';
+import { saveConfirmed, type MessageCode } from '../state/noticesSlice';
+import { useAppDispatch } from './redux';
+import { useGoalAlerts } from './useGoalAlerts';
+import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+import { useSubmit } from './useSubmit';
+
+export type EntryForm = {
+  draft: EntryDraft;
+  setDraft: (draft: EntryDraft) => void;
+  errors: EntryErrors;
+  isSubmitting: boolean;
+  failureCode: MessageCode | null;
+  leaveGuard: LeaveGuard;
+  saveDraft: () => void;
+  deleteEditedEntry: (entry: Entry) => void;
+};
+
+/** `editedEntry` is undefined for a new entry. */
+export function useEntryForm(initialDraft: EntryDraft, editedEntry?: Entry): EntryForm {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const sendGoalAlerts = useGoalAlerts();
+  const { isSubmitting, failureCode, submit } = useSubmit();
+  const [draft, setDraft] = useState(initialDraft);
+  const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+
+  // After a flight west, a stored entry can lie in tomorrow. It stays editable.
+  const todayKey = toDateKey(new Date());
+  const keepsStoredDate = editedEntry && draft.consumedAt.startsWith(editedEntry.dateKey);
+  const result = parseEntryDraft(draft, keepsStoredDate ? editedEntry.dateKey : todayKey);
+
+  function closeEditor(): void {
+    leaveGuard.leaveWithoutAsking(() => navigation.getParent()?.goBack());
+  }
+
+  function saveDraft(): void {
+    if (!result.isValid) {
+      return;
+    }
+    submit(async () => {
+      const { dueGoals } = await dispatch(
+        editedEntry ? updateEntry(editedEntry, result.value) : createEntry(result.value),
+      );
+      sendGoalAlerts(dueGoals);
+      dispatch(saveConfirmed());
+      closeEditor();
+    });
+  }
+
+  function deleteEditedEntry(entry: Entry): void {
+    submit(async () => {
+      await dispatch(deleteEntry(entry));
+      closeEditor();
+    }, 'deleteFailed');
+  }
+
+  const errors = getError(result) ?? {};
+  return {
+    draft,
+    setDraft,
+    errors,
+    isSubmitting,
+    failureCode,
+    leaveGuard,
+    saveDraft,
+    deleteEditedEntry,
+  };
+}

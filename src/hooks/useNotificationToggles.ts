@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { enableNotifications, type NotificationToggle } from '../state/reminderThunks';
+import { selectSettings } from '../state/selectors';
+import { updateSettingsOrReport } from '../state/settingsThunks';
+import { useAppDispatch, useAppSelector } from './redux';
+import { useReminderTexts } from './useReminderTexts';
+import { useSingleFlight } from './useSingleFlight';
+
+type NotificationToggles = {
+  isToggleOn: (toggle: NotificationToggle) => boolean;
+  setToggle: (toggle: NotificationToggle, isOn: boolean) => void;
+  /** Why a toggle reverted, or why one that is on has no effect. */
+  problem: 'denied' | 'failed' | null;
+};
+
+export function useNotificationToggles(): NotificationToggles {
+  const dispatch = useAppDispatch();
+  const texts = useReminderTexts();
+  const settings = useAppSelector(selectSettings);
+  const { runTask } = useSingleFlight();
+  const [pendingToggle, setPendingToggle] = useState<NotificationToggle | null>(null);
+  const [lastProblem, setLastProblem] = useState<'denied' | 'failed' | null>(null);
+  const isPermissionRevoked =
+    (settings.notLoggedReminder || settings.goalAlerts) && !settings.notificationsGranted;
+
+  async function enableToggle(toggle: NotificationToggle): Promise<void> {
+    setPendingToggle(toggle);
+    const outcome = await dispatch(enableNotifications(toggle, texts));
+    setPendingToggle(null);
+    setLastProblem(outcome === 'enabled' ? null : outcome);
+  }
+
+  return {
+    isToggleOn: toggle => settings[toggle] || pendingToggle === toggle,
+    setToggle: (toggle, isOn) =>
+      runTask(() =>
+        isOn ? enableToggle(toggle) : dispatch(updateSettingsOrReport({ [toggle]: false })),
+      ),
+    problem: lastProblem ?? (isPermissionRevoked ? 'denied' : null),
+  };
+}
