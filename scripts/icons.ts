@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
 import { COLORS } from '../src/theme/colors';
 import { ICON_SPECS, type IconSpec } from './native/iconSpecs';
+import { getLaunchOptions } from './preview/chromium';
 
 function createIconHtml({ artwork, artworkScale, background }: IconSpec): string {
   const artworkSvg = readFileSync(`scripts/native/artwork/${artwork}.svg`, 'utf8');
@@ -20,10 +20,7 @@ function createIconHtml({ artwork, artworkScale, background }: IconSpec): string
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const spec of ICON_SPECS) {

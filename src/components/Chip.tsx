@@ -45,7 +45,7 @@ export function Chip({
     >
       <View style={[styles.frame, frameColors]}>
         {leadingGlyph && <Icon glyph={leadingGlyph} color={color} size={16} />}
-        <Text variant="label" color={color} style={styles.label}>
+        <Text variant="chip" color={color} style={styles.label}>
           {label}
         </Text>
         {trailingGlyph && <Icon glyph={trailingGlyph} color={color} size={16} />}
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     paddingVertical: 7,
     borderWidth: 1,
     borderRadius: RADII.chip,

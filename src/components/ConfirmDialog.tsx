@@ -61,23 +61,25 @@ export function ConfirmDialog({
       blurStyle={background}
       headerStyle={styles.header}
     >
-      <Text role="heading" variant="header">
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant">{body}</Text>
-      <View style={styles.actions}>
-        <Button
-          variant="tonal"
-          label={cancelLabel ?? t('actions.cancel')}
-          onPress={chooseCancel}
-          style={styles.action}
-        />
-        <Button
-          variant="danger"
-          label={confirmLabel ?? t('actions.delete')}
-          onPress={chooseConfirm}
-          style={styles.action}
-        />
+      <View onAccessibilityEscape={chooseCancel} style={styles.content}>
+        <Text role="heading" variant="header">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant">{body}</Text>
+        <View style={styles.actions}>
+          <Button
+            variant="tonal"
+            label={cancelLabel ?? t('actions.cancel')}
+            onPress={chooseCancel}
+            style={styles.action}
+          />
+          <Button
+            variant="danger"
+            label={confirmLabel ?? t('actions.delete')}
+            onPress={chooseConfirm}
+            style={styles.action}
+          />
+        </View>
       </View>
     </DialogContainer>
   );
@@ -88,11 +90,10 @@ const styles = StyleSheet.create({
     width: 300,
     margin: 0,
     padding: SPACING.page,
-    paddingTop: SPACING.card,
-    gap: SPACING.sm,
     borderRadius: RADII.card,
   },
   header: { margin: 0 },
+  content: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   action: { flexGrow: 1 },
 });

@@ -7,8 +7,10 @@ import { SPACING } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Longer values use the smaller variant, so that `¥1,234.50` still fits a third of the card. */
+/** Longer values use the smaller variant, so that three figures still share a row. */
 const MAX_LARGE_VALUE_LENGTH = 6;
+/** Columns are equal, except that a value longer than this gets a proportionally wider one. */
+const MIN_COLUMN_LENGTH = 7;
 
 export type Figure = { label: string; value: string; footer?: ReactNode; onPress?: () => void };
 
@@ -19,19 +21,24 @@ export function FigureRow({ figures, labelColor = 'onSurfaceVariant' }: Props): 
   const maxLength = Math.max(...figures.map(figure => figure.value.length));
   const variant = maxLength > MAX_LARGE_VALUE_LENGTH ? 'header' : 'figure';
   const { hasOverflowed, checkLayout } = useTextOverflow(variant, String(maxLength));
-  const columnStyle = [styles.figure, !hasOverflowed && styles.column];
 
   return (
     <View style={[styles.figures, !hasOverflowed && styles.row]}>
       {figures.map(({ label, value, footer, onPress }) => {
+        const columnStyle = [
+          styles.figure,
+          !hasOverflowed && { flex: Math.max(value.length, MIN_COLUMN_LENGTH) },
+        ];
         const content = (
           <>
-            <Text variant="captionStrong" color={labelColor}>
-              {label}
-            </Text>
-            <Text variant={variant} onLayout={checkLayout}>
-              {value}
-            </Text>
+            <View style={hasOverflowed ? styles.inlineTexts : styles.figure}>
+              <Text variant="captionStrong" color={labelColor}>
+                {label}
+              </Text>
+              <Text variant={variant} onLayout={checkLayout}>
+                {value}
+              </Text>
+            </View>
             {footer}
           </>
         );
@@ -53,5 +60,11 @@ const styles = StyleSheet.create({
   figures: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   figure: { gap: 2 },
-  column: { flex: 1 },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

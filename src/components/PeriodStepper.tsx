@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,17 +18,29 @@ type Props = {
 
 export function PeriodStepper({ unit, label, hasNext, onPrevious, onNext }: Props): ReactNode {
   const { t } = useTranslation();
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? label : undefined);
+
+  function stepPeriod(onStep: () => void): void {
+    setHasStepped(true);
+    onStep();
+  }
+
   return (
     <View style={styles.row}>
-      <IconButton glyph={ChevronLeft} label={t(`stats.previous.${unit}`)} onPress={onPrevious} />
-      <Text aria-live="polite" variant="section" isCentered style={styles.label}>
+      <IconButton
+        glyph={ChevronLeft}
+        label={t(`stats.previous.${unit}`)}
+        onPress={() => stepPeriod(onPrevious)}
+      />
+      <Text variant="section" isCentered style={styles.label}>
         {label}
       </Text>
       <IconButton
         glyph={ChevronRight}
         label={t(`stats.next.${unit}`)}
         isDisabled={!hasNext}
-        onPress={onNext}
+        onPress={() => stepPeriod(onNext)}
       />
     </View>
   );

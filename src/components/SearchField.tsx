@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADII, SPACING } from '../theme/tokens';
-import { TEXT_VARIANTS } from '../theme/typography';
+import { getInputFont } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -40,7 +40,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, { color: colors.onSurface }]}
+        style={[styles.input, getInputFont('bodyLarge'), { color: colors.onSurface }]}
       />
       {query !== '' && (
         <IconButton
@@ -54,8 +54,6 @@ export function SearchField({
     </View>
   );
 }
-
-const { fontFamily, fontSize, fontWeight } = TEXT_VARIANTS.bodyLarge;
 
 const styles = StyleSheet.create({
   frame: {
@@ -73,8 +71,5 @@ const styles = StyleSheet.create({
     padding: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    fontFamily,
-    fontSize,
-    fontWeight,
   },
 });

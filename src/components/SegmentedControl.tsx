@@ -30,7 +30,7 @@ function Segment({ label, icon, isSelected, onPress }: SegmentProps): ReactNode 
       style={styles.segment}
     >
       <Animated.View style={[styles.indicator, { opacity, backgroundColor: colors.surface }]} />
-      {icon}
+      {icon && <View>{icon}</View>}
       <Text variant="label" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
         {label}
       </Text>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
   indicator: {

@@ -9,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useAppSelector } from '../hooks/redux';
 import { useTextOverflow } from '../hooks/useTextOverflow';
@@ -18,6 +18,7 @@ import { selectTodayKey } from '../state/selectors';
 import { MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
+import { BottomFade } from './layout/BottomFade';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,9 @@ const TAB_GLYPHS: Record<keyof TabRoutes, LucideIcon> = {
   Stats: ChartColumn,
   Settings,
 };
+
+/** iOS has no accessibility trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Narrower than this, the selected tab has no room for its label beside "Add today". */
 const MIN_LABELLED_WIDTH = 360;
@@ -53,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       onLayout={measureBar}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.xs, SPACING.md) }]}
     >
+      <BottomFade />
       <View role="tablist" style={[styles.tabs, { backgroundColor: colors.surfaceContainerHigh }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -60,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { RADII, SPACING } from '../theme/tokens';
-import { TEXT_VARIANTS } from '../theme/typography';
+import { getInputFont } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
@@ -40,8 +40,6 @@ export function TextField({
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const variant = isFigure ? 'figure' : 'bodyLarge';
-  // A line height on an iOS text input moves its text off center.
-  const { fontFamily, fontSize, fontWeight } = TEXT_VARIANTS[variant];
   const backgroundColor = isFigure ? colors.surfaceContainer : colors.surface;
   const idleBorderColor = isFigure ? backgroundColor : colors.outlineVariant;
   const validBorderColor = isFocused ? colors.primary : idleBorderColor;
@@ -82,7 +80,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, { fontFamily, fontSize, fontWeight, color: colors.onSurface }]}
+            style={[styles.input, getInputFont(variant), { color: colors.onSurface }]}
           />
         </View>
       </Pressable>

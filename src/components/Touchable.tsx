@@ -7,13 +7,17 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'role' | 'style'> & {
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A button, unless `role` says otherwise, with the app's pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: Props): ReactNode {
+export function Touchable({ role = 'button', style, ...pressableProps }: Props): ReactNode {
   return (
     <Pressable
-      role="button"
+      // VoiceOver names checkboxes and radio buttons from this prop, but not from `role`.
+      accessibilityRole={role}
       {...pressableProps}
       style={({ pressed }) => [
         style,

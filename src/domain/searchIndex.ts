@@ -2,6 +2,7 @@ import { findBrand, getBrand, listBrandNames, type Brand } from './brands';
 import { CATALOG, type CatalogDrink } from './catalog';
 import { getDrinkKey, type DrinkKey } from './drinkUsage';
 import { memoizeByReference } from './memoize';
+import { TYPE_LABELS } from './servingLabels';
 import { normalizeText } from './text';
 import type { Drink, Entry } from './types';
 
@@ -57,9 +58,11 @@ function createDocument(
 }
 
 function createCatalogDocument(drink: CatalogDrink): SearchDocument {
+  // 伯牙绝弦 is a milk tea although its name does not say so.
+  const typeNames = drink.type === 'other' ? [] : Object.values(TYPE_LABELS[drink.type]);
   return createDocument(drink.id, getBrandSpellings(getBrand(drink.brandId)), {
     names: [drink.name.en, drink.name.zh],
-    aliases: drink.aliases,
+    aliases: [...drink.aliases, ...typeNames],
     pinyin: listPinyinSpellings(drink.pinyin.split(' ')),
   });
 }

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,8 +17,12 @@ import { useAppSelector } from '../hooks/redux';
 import { useFormatter } from '../hooks/useFormatter';
 import type { RootScreenProps } from '../navigation/routes';
 import { selectEntryCount, selectHistory } from '../state/logSelectors';
+import { selectTodayKey } from '../state/selectors';
 
-export function HistoryScreen({ route: { params } }: RootScreenProps<'History'>): ReactNode {
+export function HistoryScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'History'>): ReactNode {
   const { t } = useTranslation();
   const { formatCups, formatMoney } = useFormatter();
   const [filter, setFilter] = useState<HistoryFilter>(() => ({
@@ -25,6 +30,7 @@ export function HistoryScreen({ route: { params } }: RootScreenProps<'History'>)
     brand: params?.brand,
     period: params && getPeriod(params.unit, params.dateKey),
   }));
+  const todayKey = useAppSelector(selectTodayKey);
   const hasEntries = useAppSelector(selectEntryCount) > 0;
   const entries = useAppSelector(state => selectHistory(state, filter));
   const totals = getTotals(entries);
@@ -36,7 +42,15 @@ export function HistoryScreen({ route: { params } }: RootScreenProps<'History'>)
           imageKey="cup/milk_tea"
           title={t('history.emptyTitle')}
           body={t('history.emptyBody')}
-        />
+        >
+          <Button
+            glyph={Plus}
+            label={t('addDrink.title')}
+            onPress={() =>
+              navigation.navigate('Editor', { screen: 'AddDrink', params: { dateKey: todayKey } })
+            }
+          />
+        </EmptyState>
       </Screen>
     );
   }

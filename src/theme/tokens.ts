@@ -10,3 +10,5 @@ export const SHADOWS = {
 export const MIN_TARGET_SIZE = 44;
 export const ICON_SIZE = 20;
 export const TRANSITION_MS = 180;
+/** The longest gap between the two taps of a double tap. */
+export const DOUBLE_TAP_MS = 600;

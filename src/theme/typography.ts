@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const FONT_FAMILY = 'Nunito';
+const FONT_FAMILY = 'Nunito';
 
 type TextVariantStyle = Pick<TextStyle, 'fontFamily' | 'fontWeight'> & {
   fontSize: number;
@@ -24,9 +24,16 @@ export const TEXT_VARIANTS = {
   bodyLarge: createVariant(16, 22, '500'),
   label: createVariant(14, 20, '700'),
   body: createVariant(14, 20, '500'),
+  chip: createVariant(13, 20, '700'),
   captionStrong: createVariant(12, 16, '700'),
   caption: createVariant(12, 16, '500'),
   badge: createVariant(10, 14, '800'),
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Omits the line height, which moves the text of an iOS input off center. */
+export function getInputFont(variant: TextVariant): TextStyle {
+  const { fontFamily, fontSize, fontWeight } = TEXT_VARIANTS[variant];
+  return { fontFamily, fontSize, fontWeight };
+}

@@ -1,12 +1,16 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { toDateKey, toTimeOfDay } from '../../domain/dates';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLongTask } from '../../hooks/useLongTask';
 import { exportBackup } from '../../state/exportThunks';
+import { SPACING } from '../../theme/tokens';
+import { DrinkThumbnail } from '../artwork/DrinkThumbnail';
+import { TYPE_DRINKS } from '../artwork/TypeIcon';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { TaskProgress } from '../TaskProgress';
@@ -26,7 +30,12 @@ export function BackupCard(): ReactNode {
 
   return (
     <Card background="primaryContainer" title={t('backup.backupTitle')}>
-      <Text color="onPrimaryContainer">{t('backup.backupBody')}</Text>
+      <View style={styles.explanation}>
+        <DrinkThumbnail drink={TYPE_DRINKS.milk_tea} size={64} isOnTint />
+        <Text color="onPrimaryContainer" style={styles.body}>
+          {t('backup.backupBody')}
+        </Text>
+      </View>
       <Text variant="label" color="onPrimaryContainer">
         {lastBackupAt ? describeLastBackup(new Date(lastBackupAt)) : t('backup.noBackup')}
       </Text>
@@ -42,3 +51,8 @@ export function BackupCard(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  body: { flex: 1 },
+});

@@ -7,6 +7,7 @@ import { formatInteger } from '../../i18n/numberFormats';
 import { Card } from '../Card';
 import { FigureRow } from '../FigureRow';
 import { Text } from '../Text';
+import { EntrySamples } from './EntrySamples';
 import { RowErrorList } from './RowErrorList';
 
 type Props = { file: ImportFile; summary: ImportSummary };
@@ -47,6 +48,7 @@ export function ImportReview({ file, summary }: Props): ReactNode {
           ]}
         />
       </Card>
+      {file.entries.length > 0 && <EntrySamples entries={file.entries} />}
       {remarks.length > 0 && (
         <Card title={t('importing.notesTitle')}>
           {remarks.map(remark => (

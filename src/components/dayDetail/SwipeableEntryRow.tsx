@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import type { Entry } from '../../domain/types';
@@ -47,16 +47,21 @@ export function SwipeableEntryRow({ entry, onDelete }: Props): ReactNode {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      <EntryRow entry={entry} onDelete={requestDelete} />
+      <View style={isOpen && styles.swipedRow}>
+        <EntryRow entry={entry} onDelete={requestDelete} />
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  // Releasing a swipe must not count as a press on the row.
+  swipedRow: { pointerEvents: 'box-only' },
   action: {
     minWidth: 84,
     alignItems: 'center',

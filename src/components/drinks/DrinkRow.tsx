@@ -1,4 +1,3 @@
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +6,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import type { DrawnDrink } from '../artwork/CupArtwork';
 import { DrinkThumbnail } from '../artwork/DrinkThumbnail';
-import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { RatingBadge } from './RatingBadge';
+
+const MAX_UNBROKEN_LENGTH = 12;
 
 type Props = {
   drink: DrawnDrink;
@@ -24,6 +25,11 @@ type Props = {
   /** Offered to screen readers, whose users cannot swipe the row. */
   onDelete?: () => void;
 };
+
+/** Keeps a short detail such as "Less ice" on one line. */
+function preventLineBreaks(detail: string): string {
+  return detail.length > MAX_UNBROKEN_LENGTH ? detail : detail.replaceAll(' ', '\u00a0');
+}
 
 export function DrinkRow({
   drink,
@@ -50,24 +56,15 @@ export function DrinkRow({
       onPress={onPress}
       style={styles.row}
     >
-      <DrinkThumbnail drink={drink} />
+      <View>
+        <DrinkThumbnail drink={drink} />
+        {rating !== null && <RatingBadge rating={rating} />}
+      </View>
       <View style={styles.content}>
         <View style={styles.texts}>
-          <View style={styles.nameLine}>
-            <Text variant="section" style={styles.name}>
-              {name}
-            </Text>
-            {rating !== null && (
-              <View style={styles.rating}>
-                <Icon glyph={Star} color="milk_tea" size={12} isFilled />
-                <Text variant="captionStrong" color="onSurfaceVariant">
-                  {rating}
-                </Text>
-              </View>
-            )}
-          </View>
+          <Text variant="section">{name}</Text>
           <Text variant="caption" color="onSurfaceVariant">
-            {details.join(' · ')}
+            {details.map(preventLineBreaks).join(' · ')}
           </Text>
           {note !== '' && (
             <Text variant="caption" color="primary" numberOfLines={2}>
@@ -104,8 +101,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   texts: { flexGrow: 1, flexBasis: '60%', gap: 1 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexShrink: 1 },
-  rating: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   figures: { alignItems: 'flex-end', gap: 1 },
 });

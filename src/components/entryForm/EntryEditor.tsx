@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { changeServing, changeType, type EntryDraft } from '../../domain/entryDraft';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
@@ -29,7 +29,7 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  // On a small phone the keyboard leaves room for the note and Save, but not for the figures too.
+  // On a small phone the keyboard leaves room for the note and Save only.
   const isTypingNote = useIsKeyboardVisible() && isNoteFocused;
 
   function keepNoteInView(): void {
@@ -71,18 +71,23 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
           type={draft.type}
           serving={draft.serving}
           onChange={serving => setDraft(changeServing(draft, serving))}
-        />
-        <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
-        <TextField
-          multiline
-          label={t('form.note')}
-          placeholder={t('form.optional')}
-          value={draft.note}
-          onChangeText={note => setDraft({ ...draft, note })}
-          onFocus={() => setIsNoteFocused(true)}
-          onBlur={() => setIsNoteFocused(false)}
-          error={describeError(errors.note, MAX_NOTE_LENGTH)}
-        />
+        >
+          <View style={isNoteFocused || draft.note !== '' ? styles.wideNote : styles.emptyNote}>
+            <TextField
+              multiline
+              label={t('form.note')}
+              placeholder={t('form.optional')}
+              value={draft.note}
+              onChangeText={note => setDraft({ ...draft, note })}
+              onFocus={() => setIsNoteFocused(true)}
+              onBlur={() => setIsNoteFocused(false)}
+              error={describeError(errors.note, MAX_NOTE_LENGTH)}
+            />
+          </View>
+        </ServingFields>
+        {!isTypingNote && (
+          <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
+        )}
       </ScreenScrollView>
       {editedEntry && isConfirmingDelete && (
         <DeleteEntryDialog
@@ -94,3 +99,8 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyNote: { flexGrow: 1, flexBasis: '48.5%' },
+  wideNote: { width: '100%' },
+});

@@ -72,7 +72,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: SPACING.xs,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
 });

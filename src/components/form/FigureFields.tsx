@@ -43,14 +43,13 @@ export function FigureFields({
   const describeError = useFieldErrorText();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { hasOverflowed, checkLayout } = useTextOverflow('caption', '');
-  const columnStyle = !hasOverflowed && styles.column;
   // `returnKeyType` gives the iOS number pads, which have no return key, a Done toolbar.
   const inputProps = { isFigure: true, selectTextOnFocus: true, returnKeyType: 'done' } as const;
 
   return (
     <>
       <View style={[styles.fields, !hasOverflowed && styles.row]}>
-        <View style={columnStyle}>
+        <View style={!hasOverflowed && styles.priceColumn}>
           <TextField
             {...inputProps}
             label={t('form.price')}
@@ -64,7 +63,7 @@ export function FigureFields({
             error={describeError(errors.price, MAX_PRICE_CENTS / 100)}
           />
         </View>
-        <View style={columnStyle}>
+        <View style={!hasOverflowed && styles.kcalColumn}>
           <TextField
             {...inputProps}
             label={t('form.calories')}
@@ -91,5 +90,7 @@ export function FigureFields({
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  priceColumn: { flexGrow: 1, flexBasis: 134 },
+  // Wider, for the link beside its label.
+  kcalColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
 });

@@ -23,9 +23,15 @@ import { AddOnChips } from './AddOnChips';
 
 const NO_SYRUP = 'none';
 
-type Props = { type: DrinkType; serving: Serving; onChange: (serving: Serving) => void };
+type Props = {
+  type: DrinkType;
+  serving: Serving;
+  onChange: (serving: Serving) => void;
+  /** A field to place beside the syrup. */
+  children?: ReactNode;
+};
 
-export function ServingFields({ type, serving, onChange }: Props): ReactNode {
+export function ServingFields({ type, serving, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
 
@@ -93,6 +99,7 @@ export function ServingFields({ type, serving, onChange }: Props): ReactNode {
             onChange={count => onChange({ ...serving, syrupPumps: Number(count) })}
           />
         )}
+        {children}
       </View>
     </>
   );

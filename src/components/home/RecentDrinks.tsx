@@ -84,7 +84,7 @@ export function RecentDrinks({
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   card: {
-    maxWidth: 280,
+    maxWidth: 290,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -60,7 +60,7 @@ export function Screen({ header, footer, isForm = false, children }: Props): Rea
           style={[
             styles.footer,
             isForm && [styles.raisedFooter, { backgroundColor: colors.surface }],
-            { paddingBottom: Math.max(systemInset, SPACING.md) },
+            { paddingBottom: Math.max(systemInset - SPACING.xs, SPACING.md) },
           ]}
         >
           {footer}
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   raisedFooter: {
-    paddingTop: SPACING.card,
+    paddingTop: SPACING.md,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     boxShadow: SHADOWS.floating,

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '../../theme/tokens';
+import { DOUBLE_TAP_MS, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -32,6 +32,12 @@ export function Notice({ tone, glyph, lines, action, onDismiss }: Props): ReactN
   const { background, content } = TONES[tone];
   const opacity = useAnimatedNumber(1, 0);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
+  const [isAcceptingTouches, setIsAcceptingTouches] = useState(false);
+  // A notice can appear under the finger, where the second tap of a double tap would hit Undo.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsAcceptingTouches(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useAnnouncement(lines.map(line => line.title).join('. '));
 
   return (
@@ -39,6 +45,7 @@ export function Notice({ tone, glyph, lines, action, onDismiss }: Props): ReactN
       role="alert"
       style={[
         styles.notice,
+        !isAcceptingTouches && styles.absorbingTouches,
         { opacity, transform: [{ translateY }], backgroundColor: colors[background] },
       ]}
     >
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
     boxShadow: SHADOWS.floating,
   },
+  absorbingTouches: { pointerEvents: 'box-only' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -101,7 +101,7 @@ export function BarChart({
 }
 
 const styles = StyleSheet.create({
-  tooltipSlot: { minHeight: 28 },
+  tooltipSlot: { minHeight: 30, paddingTop: 2 },
   row: { flexDirection: 'row' },
   plot: { flex: 1 },
   slot: { flex: 1, minWidth: 0, alignItems: 'center' },

@@ -26,6 +26,7 @@ export const data = {
     confirm: 'Add to my log',
     nothingNew: 'There is nothing new in this file.',
     chooseAnother: 'Choose another file',
+    samplesTitle: 'How the file starts',
     notesTitle: 'Good to know',
     drinks:
       'Custom drinks: {{addedCount}} to add, {{updatedCount}} to update, {{existingCount}} already here.',

@@ -4,7 +4,7 @@ export const settings = {
       name: 'Monthly budget',
       set: 'Set a budget',
       hint: 'What you plan to spend on drinks in a calendar month.',
-      progress: '{{difference}} left of {{limit}}',
+      progress: '{{difference}} left of\u00a0{{limit}}',
       exceededProgress: '{{difference}} over {{limit}}',
       exceeded: "You're {{difference}} over budget",
       detail: '{{total}} of {{limit}} in {{month}}',

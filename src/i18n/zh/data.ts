@@ -23,6 +23,7 @@ export const data = {
     confirm: '加入我的记录',
     nothingNew: '这个文件里没有新内容。',
     chooseAnother: '选择其他文件',
+    samplesTitle: '文件开头的记录',
     notesTitle: '请留意',
     drinks:
       '自定义饮品：添加 {{addedCount}} 款，更新 {{updatedCount}} 款，已存在 {{existingCount}} 款。',
