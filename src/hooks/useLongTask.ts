@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import type { ProgressCallback } from '../domain/transfer/types';
+import { noticeDismissed } from '../state/noticesSlice';
+import { useAppDispatch } from './redux';
 import { useSingleFlight } from './useSingleFlight';
 
 type LongTask = {
@@ -11,6 +13,7 @@ type LongTask = {
 
 /** Runs one task at a time, and lets the screen repaint whenever the task reports progress. */
 export function useLongTask(): LongTask {
+  const dispatch = useAppDispatch();
   const { isRunning, runTask } = useSingleFlight();
   const [fraction, setFraction] = useState(0);
 
@@ -23,6 +26,8 @@ export function useLongTask(): LongTask {
     progress: isRunning ? fraction : null,
     runLongTask: task =>
       runTask(async () => {
+        // The failure notice of an earlier attempt must not outlive a successful retry.
+        dispatch(noticeDismissed('message'));
         await reportProgress(0);
         await task(reportProgress);
       }),

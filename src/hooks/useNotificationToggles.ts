@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { enableNotifications, type NotificationToggle } from '../state/reminderThunks';
 import { selectSettings } from '../state/selectors';
 import { updateSettingsOrReport } from '../state/settingsThunks';
 import { useAppDispatch, useAppSelector } from './redux';
 import { useReminderTexts } from './useReminderTexts';
+import { useServices } from './useServices';
 import { useSingleFlight } from './useSingleFlight';
 
 type NotificationToggles = {
@@ -17,12 +18,25 @@ type NotificationToggles = {
 export function useNotificationToggles(): NotificationToggles {
   const dispatch = useAppDispatch();
   const texts = useReminderTexts();
+  const { notifier } = useServices();
+  const deviceState = useAppSelector(state => state.device);
   const settings = useAppSelector(selectSettings);
   const { runTask } = useSingleFlight();
   const [pendingToggle, setPendingToggle] = useState<NotificationToggle | null>(null);
   const [lastProblem, setLastProblem] = useState<'denied' | 'failed' | null>(null);
   const isPermissionRevoked =
     (settings.notLoggedReminder || settings.goalAlerts) && !settings.notificationsGranted;
+
+  // `deviceState` changes on foreground, when the user may be back from system settings.
+  useEffect(() => {
+    if (lastProblem === 'denied') {
+      notifier.checkPermission().then(
+        isGranted => isGranted && setLastProblem(null),
+        // The hint stays until a later check succeeds.
+        () => undefined,
+      );
+    }
+  }, [deviceState, lastProblem, notifier]);
 
   async function enableToggle(toggle: NotificationToggle): Promise<void> {
     setPendingToggle(toggle);

@@ -1,12 +1,10 @@
 import type { DrinkKey } from '../domain/drinkUsage';
 import { repeatDrink } from '../state/entryThunks';
 import { getSaveFailureCode, messageShown } from '../state/noticesSlice';
+import { DOUBLE_TAP_MS } from '../theme/tokens';
 import { useAppDispatch } from './redux';
 import { useGoalAlerts } from './useGoalAlerts';
 import { useSingleFlight } from './useSingleFlight';
-
-/** A write can finish between the two taps of a double tap, so the lock lasts at least this long. */
-const DOUBLE_TAP_MS = 600;
 
 /** Returns the one-tap action. One lock covers all drinks, since a save reorders their cards. */
 export function useRepeatDrink(): (drinkKey: DrinkKey) => void {
@@ -19,6 +17,7 @@ export function useRepeatDrink(): (drinkKey: DrinkKey) => void {
       try {
         const { dueGoals } = await dispatch(repeatDrink(drinkKey));
         sendGoalAlerts(dueGoals);
+        // A write can finish between the two taps of a double tap, so the lock outlasts it.
         await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
       } catch (error) {
         dispatch(messageShown(getSaveFailureCode(error)));
