@@ -41,7 +41,7 @@ const platformProjects = ['ios', 'android'].map(platform => ({
     ...baseProject.testEnvironmentOptions,
     customExportConditions: ['require', 'react-native'],
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpPlatform.js'],
   testMatch: [
     '<rootDir>/test/{acceptance,components,screens}/**/*.test.tsx',
     '<rootDir>/test/services/device/**/*.test.{ts,tsx}',
