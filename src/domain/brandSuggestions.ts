@@ -1,4 +1,13 @@
-import { BRANDS, findBrand, getBrand, getBrandLabel, HOMEMADE_ID, listBrandNames } from './brands';
+import {
+  BRANDS,
+  findBrand,
+  getBrand,
+  getBrandKey,
+  getBrandLabel,
+  HOMEMADE_ID,
+  listBrandNames,
+} from './brands';
+import { groupByKey } from './groupByKey';
 import { normalizeName, normalizeText } from './text';
 import type { Drink, Language } from './types';
 
@@ -16,12 +25,13 @@ export function suggestBrands(
   language: Language,
 ): string[] {
   const query = normalizeText(typedText);
-  const names = new Set([
+  const names = [
     getBrand(HOMEMADE_ID).name[language],
     ...customDrinks.map(drink => getBrandLabel(drink.brand, language)),
     ...BRANDS.map(brand => brand.name[language]),
-  ]);
-  return [...names]
+  ];
+  return [...groupByKey(names, getBrandKey).values()]
+    .flatMap(equivalentNames => equivalentNames.slice(0, 1))
     .filter(name => listSpellings(name).some(spelling => normalizeName(spelling).includes(query)))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

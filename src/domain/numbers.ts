@@ -4,12 +4,17 @@ import { createInvalid, createValid, type Result } from './result';
 export type NumberError = 'not_a_number' | 'too_many_decimals' | 'not_an_integer' | 'too_large';
 
 const CURRENCY_PREFIX = /^[¥$€£₩₹฿]\s*/;
+const WIDTH_VARIANTS = /[\uff00-\uffef]+/g;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 
 /** Converts full-width digits and punctuation, as Chinese keyboards type them, to ASCII. */
 function normalizeDigits(text: string): string {
-  return text.normalize('NFKC').replaceAll('。', '.').trim();
+  // Normalizing all of `text` would also turn 1² into 12.
+  return text
+    .replace(WIDTH_VARIANTS, match => match.normalize('NFKC'))
+    .replaceAll('。', '.')
+    .trim();
 }
 
 /** A comma before exactly three digits groups thousands; any other comma is a decimal point. */

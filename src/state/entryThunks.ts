@@ -6,7 +6,7 @@ import { createNewDraft } from '../domain/prefill';
 import type { Entry } from '../domain/types';
 import type { AsyncThunk } from './appStore';
 import { selectPrefill } from './drinkSelectors';
-import { checkGoals, releaseGoalAlerts } from './goalThunks';
+import { checkGoals, releaseAlertsOfSave } from './goalThunks';
 import { noticeDismissed, undoOffered, type UndoOffer } from './noticesSlice';
 import { createRecordStamps, createUpdateTimestamp } from './recordStamps';
 import { selectCurrency } from './selectors';
@@ -83,7 +83,7 @@ export function undoChange(offer: UndoOffer): AsyncThunk {
   return async (dispatch, getState) => {
     try {
       await dispatch(offer.change === 'created' ? removeEntry(offer.entry) : putEntry(offer.entry));
-      await dispatch(releaseGoalAlerts(offer.alertedGoalKinds));
+      await dispatch(releaseAlertsOfSave(offer.alertedGoalKinds, offer.entry.dateKey));
     } catch {
       dispatch(undoOffered({ ...offer, hasFailed: true }));
       return;

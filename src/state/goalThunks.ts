@@ -1,4 +1,5 @@
-import { listExceededGoals, type GoalProgress } from '../domain/goals';
+import { GOAL_RULES, listExceededGoals, type GoalProgress } from '../domain/goals';
+import { getPeriod } from '../domain/periods';
 import type { GoalKind, Settings } from '../domain/settings';
 import type { DateKey } from '../domain/types';
 import type { AsyncThunk } from './appStore';
@@ -56,5 +57,15 @@ export function releaseGoalAlerts(kinds: GoalKind[]): AsyncThunk {
         return { alertedPeriods };
       }),
     );
+  };
+}
+
+/** Releases the alerts that a save dated `dateKey` used, unless a later period has alerted since. */
+export function releaseAlertsOfSave(kinds: GoalKind[], dateKey: DateKey): AsyncThunk {
+  return (dispatch, getState) => {
+    const { alertedPeriods } = selectSettings(getState());
+    const isSamePeriod = (kind: GoalKind): boolean =>
+      alertedPeriods[kind] === getPeriod(GOAL_RULES[kind].unit, dateKey).startKey;
+    return dispatch(releaseGoalAlerts(kinds.filter(isSamePeriod)));
   };
 }
