@@ -14,34 +14,31 @@ export type BrandTotals = { brand: string; cupCount: number; spendCents: number 
 
 export type Breakdown = { cupCount: number; typeShares: TypeShare[]; topBrands: BrandTotals[] };
 
-type Counts = { cupsByType: Record<DrinkType, number>; brands: Map<string, BrandTotals> };
+type CupsByType = Record<DrinkType, number>;
 
-function createCounts(): Counts {
-  return { cupsByType: { milk_tea: 0, coffee: 0, other: 0 }, brands: new Map() };
-}
+/** `spellings` has the totals of each distinct `brand` text, so a brand can occur repeatedly. */
+type Counts = { cupsByType: CupsByType; spellings: Map<string, BrandTotals> };
 
-function addToBrand(counts: Counts, brand: string, cupCount: number, spendCents: number): void {
-  const key = getBrandKey(brand);
-  const totals = counts.brands.get(key);
-  if (totals) {
-    totals.cupCount += cupCount;
-    totals.spendCents += spendCents;
-  } else {
-    counts.brands.set(key, { brand, cupCount, spendCents });
-  }
-}
+const NO_CUPS: CupsByType = { milk_tea: 0, coffee: 0, other: 0 };
 
 const countGroup = memoizeByReference((entries: readonly Entry[]): Counts => {
-  const counts = createCounts();
-  for (const entry of entries) {
-    counts.cupsByType[entry.type] += 1;
-    addToBrand(counts, entry.brand, 1, entry.priceCents);
+  const cupsByType = { ...NO_CUPS };
+  const spellings = new Map<string, BrandTotals>();
+  for (const { type, brand, priceCents } of entries) {
+    cupsByType[type] += 1;
+    const totals = spellings.get(brand);
+    if (totals) {
+      totals.cupCount += 1;
+      totals.spendCents += priceCents;
+    } else {
+      spellings.set(brand, { brand, cupCount: 1, spendCents: priceCents });
+    }
   }
-  return counts;
+  return { cupsByType, spellings };
 });
 
 /** Whole percentages that add up to 100, by the largest remainder method. */
-function computeTypeShares(cupsByType: Counts['cupsByType'], totalCount: number): TypeShare[] {
+function computeTypeShares(cupsByType: CupsByType, totalCount: number): TypeShare[] {
   const shares = DRINK_TYPES.map(type => ({
     type,
     cupCount: cupsByType[type],
@@ -66,22 +63,32 @@ function compareBrands(left: BrandTotals, right: BrandTotals): number {
   );
 }
 
+/** Adds up the spellings of each brand. The cached totals in `groups` stay unchanged. */
+function mergeBrands(groups: Counts[]): BrandTotals[] {
+  const brands = new Map<string, BrandTotals>();
+  for (const { spellings } of groups) {
+    spellings.forEach(({ brand, cupCount, spendCents }) => {
+      const brandKey = getBrandKey(brand);
+      const totals = brands.get(brandKey) ?? { brand, cupCount: 0, spendCents: 0 };
+      totals.cupCount += cupCount;
+      totals.spendCents += spendCents;
+      brands.set(brandKey, totals);
+    });
+  }
+  return [...brands.values()];
+}
+
 export function computeBreakdown(log: EntriesByMonth, range: DateRange): Breakdown {
-  const counts = createCounts();
+  const groups = listEntryGroups(log, range).map(countGroup);
+  const cupsByType = { ...NO_CUPS };
   let cupCount = 0;
-  for (const entries of listEntryGroups(log, range)) {
-    const groupCounts = countGroup(entries);
-    cupCount += entries.length;
-    for (const type of DRINK_TYPES) {
-      counts.cupsByType[type] += groupCounts.cupsByType[type];
-    }
-    for (const totals of groupCounts.brands.values()) {
-      addToBrand(counts, totals.brand, totals.cupCount, totals.spendCents);
-    }
+  for (const type of DRINK_TYPES) {
+    cupsByType[type] = groups.reduce((sum, counts) => sum + counts.cupsByType[type], 0);
+    cupCount += cupsByType[type];
   }
   return {
     cupCount,
-    typeShares: computeTypeShares(counts.cupsByType, cupCount),
-    topBrands: [...counts.brands.values()].sort(compareBrands).slice(0, RANKED_BRAND_COUNT),
+    typeShares: computeTypeShares(cupsByType, cupCount),
+    topBrands: mergeBrands(groups).sort(compareBrands).slice(0, RANKED_BRAND_COUNT),
   };
 }

@@ -11,7 +11,7 @@ const WALL_CLOCK_PATTERN =
   /^[1-9]\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
 
 export function toDateKey(date: Date): DateKey {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return createDateKey(createMonthKey(date.getFullYear(), date.getMonth()), date.getDate());
 }
 
 /** Returns `HH:mm`. */

@@ -26,11 +26,14 @@ const getCatalogNameText = memoizeByText(drinkId =>
     .join('\n'),
 );
 
+/** Returns one instance of equal texts, which saves memory and makes comparing them cheap. */
+const internText = memoizeByText(text => text);
+
 /** Brand, name and note, with a catalog brand or name in both languages. */
 function createSearchText({ brand, name, drinkId, note }: Entry): string {
   const catalogNames = getCatalogNameText(drinkId ?? '');
   const noteText = note && normalizeText(note);
-  return [getBrandText(brand), normalizeName(name), catalogNames, noteText].join('\n');
+  return internText([getBrandText(brand), normalizeName(name), catalogNames, noteText].join('\n'));
 }
 
 /** The search texts of a month, in the order of `sortNewestFirst`. */
@@ -38,36 +41,36 @@ const listSearchTexts = memoizeByReference((monthEntries: readonly Entry[]): str
   sortNewestFirst(monthEntries).map(createSearchText),
 );
 
-function filterByTerms(monthEntries: readonly Entry[], terms: string[]): readonly Entry[] {
-  const entries = sortNewestFirst(monthEntries);
-  // Read even without terms, so that opening the screen builds the index, not the first keystroke.
-  const texts = listSearchTexts(monthEntries);
-  if (terms.length === 0) {
-    return entries;
-  }
-  return entries.filter((_, index) => {
-    for (const term of terms) {
-      if (!texts[index]?.includes(term)) {
-        return false;
-      }
-    }
-    return true;
+function filterByTerms(log: EntriesByMonth, terms: string[]): Entry[] {
+  // Most entries repeat a search text, so each distinct text is searched once.
+  const hasAllTerms = memoizeByText(text => terms.every(term => text.includes(term)));
+  const monthMatches = listMonths(log).map(monthEntries => {
+    const entries = sortNewestFirst(monthEntries);
+    // Read even without terms, so that opening the screen builds the index, not the first keystroke.
+    const texts = listSearchTexts(monthEntries);
+    return terms.length === 0
+      ? entries
+      : entries.filter((_, index) => hasAllTerms(texts[index] ?? ''));
   });
+  return ([] as Entry[]).concat(...monthMatches);
 }
 
 /** The entries that match `filter`, newest first. Every term of the query must match. */
 export function filterHistory(log: EntriesByMonth, filter: HistoryFilter): Entry[] {
-  const { type, rating, brand, period } = filter;
-  const terms = splitTerms(filter.query);
-  const brandKey = brand === undefined ? undefined : getBrandKey(brand);
-  const matches = ([] as Entry[]).concat(
-    ...listMonths(log).map(monthEntries => filterByTerms(monthEntries, terms)),
-  );
-  return matches.filter(
-    entry =>
-      (type === undefined || entry.type === type) &&
-      (rating === undefined || entry.rating === rating) &&
-      (period === undefined || isInRange(entry.dateKey, period)) &&
-      (brandKey === undefined || getBrandKey(entry.brand) === brandKey),
-  );
+  const { query, type, rating, brand, period } = filter;
+  let entries = filterByTerms(log, splitTerms(query));
+  if (period !== undefined) {
+    entries = entries.filter(entry => isInRange(entry.dateKey, period));
+  }
+  if (rating !== undefined) {
+    entries = entries.filter(entry => entry.rating === rating);
+  }
+  if (type !== undefined) {
+    entries = entries.filter(entry => entry.type === type);
+  }
+  if (brand !== undefined) {
+    const brandKey = getBrandKey(brand);
+    entries = entries.filter(entry => getBrandKey(entry.brand) === brandKey);
+  }
+  return entries;
 }

@@ -41,8 +41,7 @@ export function toContents(values: StoredValue[], otherProblems: StorageProblem[
   for (const value of values) {
     const monthKey = parseEntriesKey(value.key);
     if (monthKey) {
-      // Immer skips frozen values; otherwise it would visit and freeze every entry.
-      entriesByMonth[monthKey] = Object.freeze(value.items) as readonly Entry[];
+      entriesByMonth[monthKey] = value.items as readonly Entry[];
     } else if (value.key === DRINKS_KEY) {
       contents.drinks = value.items as readonly Drink[];
     } else if (value.key === GOALS_KEY) {

@@ -6,6 +6,8 @@ import { StoreError } from './types';
 const FORMAT_VERSION = 1;
 /** Android cannot read back a value above about 2 MB. */
 const MAX_VALUE_BYTES = 1_500_000;
+/** In UTF-8, for one UTF-16 code unit. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** The parsed value of one key. */
 export type StoredValue = {
@@ -56,6 +58,19 @@ export function parseStoredValue(key: string, text: string | null): StoredValue 
   return { key, status: 'readable', items, hiddenItems, envelope };
 }
 
+function checkValueSize(key: string, text: string): void {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) {
+    return;
+  }
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    throw new StoreError(
+      'value_too_large',
+      `Key "${key}" would hold ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`,
+    );
+  }
+}
+
 export function serializeStoredValue(value: StoredValue): string {
   if (value.status === 'newer_version') {
     throw new StoreError(
@@ -74,12 +89,6 @@ export function serializeStoredValue(value: StoredValue): string {
     version: FORMAT_VERSION,
     items: [...value.items, ...value.hiddenItems],
   });
-  const byteCount = new TextEncoder().encode(text).length;
-  if (byteCount > MAX_VALUE_BYTES) {
-    throw new StoreError(
-      'value_too_large',
-      `Key "${value.key}" would hold ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`,
-    );
-  }
+  checkValueSize(value.key, text);
   return text;
 }
