@@ -1,5 +1,6 @@
 // Pure changes to parsed values. Each function returns the values that must be written.
 import { getMonthKey } from '../../domain/dates';
+import { isCustomDrink, isEntry, isSettings } from '../../domain/records';
 import type { Settings } from '../../domain/settings';
 import type { Drink, Entry } from '../../domain/types';
 import { getSettingsRow } from './contents';
@@ -7,6 +8,14 @@ import { getEntriesKey } from './keys';
 import { parseStoredValue, type StoredValue } from './storedValue';
 
 type Identified = { id: string };
+type RecordGuard = (record: unknown) => boolean;
+
+/** An invalid record would be acknowledged now and hidden after the next read. */
+function checkRecord(key: string, record: object, isValid: RecordGuard): void {
+  if (!isValid(record)) {
+    throw new TypeError(`Key "${key}" would hold an invalid record`);
+  }
+}
 
 /**
  * Puts each record under `getKey(record)`, and removes its id from all other `values`. A replaced
@@ -17,6 +26,7 @@ function upsertRecords<Item extends Identified>(
   values: StoredValue[],
   records: readonly Item[],
   getKey: (record: Item) => string,
+  isValid: RecordGuard,
 ): StoredValue[] {
   const recordsById = new Map(records.map(record => [record.id, record]));
   const changedItems = new Map<string, object[]>();
@@ -40,6 +50,7 @@ function upsertRecords<Item extends Identified>(
   }
   for (const record of recordsById.values()) {
     const key = getKey(record);
+    checkRecord(key, record, isValid);
     const items = changedItems.get(key) ?? [...getValue(key).items];
     items.push(record);
     changedItems.set(key, items);
@@ -55,11 +66,11 @@ export function upsertEntries(
   monthValues: StoredValue[],
   entries: readonly Entry[],
 ): StoredValue[] {
-  return upsertRecords(monthValues, entries, getKeyOfEntry);
+  return upsertRecords(monthValues, entries, getKeyOfEntry, isEntry);
 }
 
 export function upsertDrinks(drinksValue: StoredValue, drinks: readonly Drink[]): StoredValue[] {
-  return upsertRecords([drinksValue], drinks, () => drinksValue.key);
+  return upsertRecords([drinksValue], drinks, () => drinksValue.key, isCustomDrink);
 }
 
 export function removeRecord(value: StoredValue, id: string): StoredValue[] {
@@ -71,5 +82,6 @@ export function patchSettings(goalsValue: StoredValue, patch: Partial<Settings>)
     return [];
   }
   const row = { ...getSettingsRow(goalsValue), ...patch };
+  checkRecord(goalsValue.key, row, isSettings);
   return [{ ...goalsValue, items: [row, ...goalsValue.items.slice(1)] }];
 }

@@ -78,12 +78,6 @@ export function serializeStoredValue(value: StoredValue): string {
       `Key "${value.key}" has a version above ${FORMAT_VERSION}`,
     );
   }
-  // An invalid record would be acknowledged now and hidden after the next read.
-  const isValidItem = getItemGuard(value.key);
-  const invalidIndex = value.items.findIndex(item => !isValidItem(item));
-  if (invalidIndex >= 0) {
-    throw new TypeError(`Key "${value.key}" would hold an invalid record at index ${invalidIndex}`);
-  }
   const text = JSON.stringify({
     ...value.envelope,
     version: FORMAT_VERSION,
