@@ -1,6 +1,6 @@
 import { estimateCalories } from '../src/domain/calories';
 import { CATALOG, localizeCatalogDrink, type CatalogDrink } from '../src/domain/catalog';
-import { shiftDateKey, toDateKey, toWallClockTime } from '../src/domain/dates';
+import { parseLocalTime, shiftDateKey, toDateKey, toWallClockTime } from '../src/domain/dates';
 import { RATINGS } from '../src/domain/limits';
 import { listOptions } from '../src/domain/options';
 import { pickServing, sumAddedPriceCents, toggleAddOn } from '../src/domain/serving';
@@ -55,7 +55,7 @@ function createEntry(index: number, dateKey: DateKey, random: Random): Entry {
   const hour = (type === 'coffee' ? 8 : 12) + Math.floor(random() * 8);
   const minute = Math.floor(random() * 60);
   const timeOfDay = [hour, minute, 0].map(part => String(part).padStart(2, '0')).join(':');
-  const timestamp = `${dateKey}T${timeOfDay}.000Z`;
+  const timestamp = parseLocalTime(dateKey, timeOfDay).toISOString();
   return {
     ...serving,
     id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,

@@ -20,5 +20,10 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 2000 },
+  build: {
+    outDir: `../build/preview/${mode}`,
+    emptyOutDir: true,
+    minify: mode === 'production',
+    chunkSizeWarningLimit: 4000,
+  },
 }));

@@ -11,7 +11,7 @@ const NON_UTF8_BYTES = Buffer.from([0xc8, 0xd5, 0xc6, 0xda]);
 
 async function openSetting(driver: PreviewDriver, label: string): Promise<void> {
   await driver.openTab('Settings');
-  await driver.pressButton(label);
+  await driver.pressButton(new RegExp(`^${label}`));
 }
 
 async function importFile(driver: PreviewDriver, content: string | Buffer): Promise<void> {

@@ -1,13 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { ColorRole } from '../theme/colors';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const HEIGHT = 52;
 
 const VARIANTS = {
   filled: { background: 'primary', content: 'onPrimary' },
@@ -26,6 +34,7 @@ type Props = {
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
+  onLabelLayout?: (event: LayoutChangeEvent) => void;
 };
 
 export function Button({
@@ -37,6 +46,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   style,
+  onLabelLayout,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { background, content } = VARIANTS[variant];
@@ -59,6 +69,7 @@ export function Button({
         variant={isCompact ? 'label' : 'section'}
         color={content}
         isCentered
+        onLayout={onLabelLayout}
         style={styles.label}
       >
         {label}
@@ -69,14 +80,14 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.full,
+    borderRadius: HEIGHT / 2,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },

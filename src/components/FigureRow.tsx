@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 /** Longer values use the smaller variant, so that three figures still share a row. */
 const MAX_LARGE_VALUE_LENGTH = 6;
 /** Columns are equal, except that a value longer than this gets a proportionally wider one. */
-const MIN_COLUMN_LENGTH = 7;
+const MIN_COLUMN_LENGTH = 6.5;
 
 export type Figure = { label: string; value: string; footer?: ReactNode; onPress?: () => void };
 
@@ -57,7 +57,7 @@ export function FigureRow({ figures, labelColor = 'onSurfaceVariant' }: Props): 
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: SPACING.md },
+  figures: { rowGap: SPACING.md, columnGap: 10 },
   row: { flexDirection: 'row' },
   figure: { gap: 2 },
   inlineTexts: {

@@ -13,6 +13,8 @@ type Props = {
   onPress: () => void;
   glyph?: LucideIcon;
   value?: string;
+  /** The label and the value by default. */
+  accessibleName?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   role?: 'button' | 'switch' | 'radio';
@@ -25,6 +27,7 @@ export function ListRow({
   onPress,
   glyph,
   value,
+  accessibleName = value === undefined ? label : `${label}, ${value}`,
   trailing = <Icon glyph={ChevronRight} color="onSurfaceVariant" size={18} />,
   role = 'button',
   isChecked,
@@ -33,8 +36,7 @@ export function ListRow({
   return (
     <Touchable
       role={role}
-      aria-label={label}
-      accessibilityValue={value === undefined ? undefined : { text: value }}
+      aria-label={accessibleName}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}

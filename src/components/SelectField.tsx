@@ -38,7 +38,7 @@ function FieldFace({ label, valueLabel, isActive }: FaceProps): ReactNode {
   );
 }
 
-/** The platform's picker: a dropdown over the field on Android, a wheel in a sheet on iOS. */
+/** The platform's picker: a dropdown behind the field on Android, a wheel in a sheet on iOS. */
 export function SelectField<Value extends string>({
   label,
   choices,
@@ -82,7 +82,6 @@ export function SelectField<Value extends string>({
   }
   return (
     <View style={styles.field}>
-      {face}
       <Picker
         // A mounted dropdown keeps the popup background of the scheme it was created in.
         key={colorScheme}
@@ -96,6 +95,7 @@ export function SelectField<Value extends string>({
       >
         {items}
       </Picker>
+      <View style={styles.dropdownCover}>{face}</View>
     </View>
   );
 }
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
   // Two fields share a row, until large text needs more than half of it.
   field: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
   face: {
+    flexGrow: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   texts: { flexShrink: 1 },
-  // TalkBack skips a view whose opacity is 0.
-  dropdown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  // Covered rather than transparent, because TalkBack skips a view whose opacity is 0.
+  dropdown: { position: 'absolute', left: '3%', top: '9%', width: '94%', height: '82%' },
+  dropdownCover: { flexGrow: 1, pointerEvents: 'none' },
 });

@@ -11,7 +11,9 @@ export const NO_ENTRIES: readonly Entry[] = [];
 
 function compareNewestFirst(left: Entry, right: Entry): number {
   return (
-    compareText(right.consumedAt, left.consumedAt) || compareText(right.createdAt, left.createdAt)
+    compareText(right.consumedAt, left.consumedAt) ||
+    compareText(right.createdAt, left.createdAt) ||
+    compareText(right.id, left.id)
   );
 }
 

@@ -1,5 +1,6 @@
 import type { DrinkKey } from './drinkUsage';
 import { groupByKey } from './groupByKey';
+import { memoizeByReference } from './memoize';
 import type { SearchDocument, SearchIndex } from './searchIndex';
 import { splitTerms } from './text';
 
@@ -11,50 +12,64 @@ const NO_MATCH = Infinity;
 /** Ranks a match in pieces just below an equally good match of the whole query. */
 const SPLIT_PENALTY = 0.5;
 
-function scoreSpelling(spelling: string, term: string): number {
-  const index = spelling.indexOf(term);
-  if (index === 0) {
-    return spelling.length === term.length ? EXACT_SCORE : PREFIX_SCORE;
-  }
-  return index > 0 ? SUBSTRING_SCORE : NO_MATCH;
+/** A term as it appears in a document's text: inside, at the start of, and as a whole spelling. */
+type Pattern = { substring: string; prefix: string; exact: string };
+
+function createPattern(term: string): Pattern {
+  return { substring: term, prefix: `\n${term}`, exact: `\n${term}\n` };
 }
 
-function scoreTerm(document: SearchDocument, term: string): number {
-  let bestScore = NO_MATCH;
-  if (document.text.includes(term)) {
-    document.fields.forEach((spellings, fieldIndex) => {
-      for (const spelling of spellings) {
-        bestScore = Math.min(bestScore, scoreSpelling(spelling, term) + fieldIndex);
-      }
-    });
+/** The fields are in order of weight, so the first match of a kind is the best one. */
+function scorePattern(
+  { text, aliasOffset, pinyinOffset }: SearchDocument,
+  pattern: Pattern,
+): number {
+  let offset = text.indexOf(pattern.substring);
+  if (offset < 0) {
+    return NO_MATCH;
   }
-  return bestScore;
+  let score = SUBSTRING_SCORE;
+  const prefixOffset = text.indexOf(pattern.prefix);
+  if (prefixOffset >= 0) {
+    const exactOffset = text.indexOf(pattern.exact, prefixOffset);
+    score = exactOffset >= 0 ? EXACT_SCORE : PREFIX_SCORE;
+    offset = exactOffset >= 0 ? exactOffset : prefixOffset;
+  }
+  return score + (offset >= aliasOffset ? 1 : 0) + (offset >= pinyinOffset ? 1 : 0);
 }
 
-/** Scores a brand followed by a name, such as 瑞幸生椰 or luckinlatte. */
-function scoreAfterBrand(document: SearchDocument, query: string): number {
-  let bestScore = NO_MATCH;
-  for (const prefix of document.brandPrefixes) {
-    if (query.length > prefix.length && query.startsWith(prefix)) {
-      bestScore = Math.min(bestScore, scoreTerm(document, query.slice(prefix.length)));
+function createScorer(terms: string[]): (document: SearchDocument) => number {
+  const query = terms.join('');
+  const wholePattern = createPattern(query);
+  const termPatterns = terms.map(createPattern);
+  /** What follows the brand in a query such as 瑞幸生椰 or luckinlatte. */
+  const listRestPatterns = memoizeByReference((brandPrefixes: string[]) =>
+    brandPrefixes
+      .filter(prefix => query.length > prefix.length && query.startsWith(prefix))
+      .map(prefix => createPattern(query.slice(prefix.length))),
+  );
+  return document => {
+    const wholeScore = scorePattern(document, wholePattern);
+    if (wholeScore !== NO_MATCH) {
+      return wholeScore;
     }
-  }
-  return bestScore;
-}
-
-function scoreDocument(document: SearchDocument, query: string, terms: string[]): number {
-  const wholeScore = scoreTerm(document, query);
-  if (wholeScore !== NO_MATCH) {
-    return wholeScore;
-  }
-  const allTermsScore =
-    terms.length > 1 ? Math.max(...terms.map(term => scoreTerm(document, term))) : NO_MATCH;
-  return Math.min(allTermsScore, scoreAfterBrand(document, query)) + SPLIT_PENALTY;
+    // Every term must match, so the worst one sets the score.
+    let score = EXACT_SCORE;
+    for (const pattern of termPatterns) {
+      score = Math.max(score, scorePattern(document, pattern));
+      if (score === NO_MATCH) {
+        break;
+      }
+    }
+    for (const pattern of listRestPatterns(document.brandPrefixes)) {
+      score = Math.min(score, scorePattern(document, pattern));
+    }
+    return score + SPLIT_PENALTY;
+  };
 }
 
 function rankDocuments(documents: SearchDocument[], terms: string[]): DrinkKey[] {
-  const query = terms.join('');
-  const documentsByScore = groupByKey(documents, document => scoreDocument(document, query, terms));
+  const documentsByScore = groupByKey(documents, createScorer(terms));
   documentsByScore.delete(NO_MATCH);
   return [...documentsByScore]
     .sort(([leftScore], [rightScore]) => leftScore - rightScore)

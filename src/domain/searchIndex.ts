@@ -9,10 +9,11 @@ import type { Drink, Entry } from './types';
 /** All strings are normalized. */
 export type SearchDocument = {
   drinkKey: DrinkKey;
-  /** Spellings by decreasing weight: names; aliases and brand names; pinyin and its initials. */
-  fields: [names: string[], aliases: string[], pinyin: string[]];
-  /** All spellings joined by line breaks, to reject a document with one `includes` call. */
+  /** Spellings between line breaks, by decreasing weight: names; aliases and brands; pinyin. */
   text: string;
+  /** The offsets in `text` of the line breaks that start the second and the third field. */
+  aliasOffset: number;
+  pinyinOffset: number;
   /** The spellings of the brand that can precede a name without a space, as in 瑞幸生椰. */
   brandPrefixes: string[];
 };
@@ -49,12 +50,17 @@ function createDocument(
   brand: BrandSpellings,
   drink: { names: string[]; aliases: string[]; pinyin: string[] },
 ): SearchDocument {
-  const fields: SearchDocument['fields'] = [
-    drink.names.map(normalizeText),
-    [...drink.aliases.map(normalizeText), ...brand.names],
-    [...drink.pinyin, ...brand.pinyin],
-  ];
-  return { drinkKey, fields, text: fields.flat().join('\n'), brandPrefixes: brand.prefixes };
+  const joinField = (spellings: string[]): string => spellings.map(text => `\n${text}`).join('');
+  const names = joinField(drink.names.map(normalizeText));
+  const aliases = joinField([...drink.aliases.map(normalizeText), ...brand.names]);
+  const pinyin = joinField([...drink.pinyin, ...brand.pinyin]);
+  return {
+    drinkKey,
+    text: [names, aliases, pinyin, '\n'].join(''),
+    aliasOffset: names.length,
+    pinyinOffset: names.length + aliases.length,
+    brandPrefixes: brand.prefixes,
+  };
 }
 
 function createCatalogDocument(drink: CatalogDrink): SearchDocument {

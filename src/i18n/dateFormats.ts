@@ -27,7 +27,7 @@ const PATTERNS = {
   year: { en: 'yyyy', zh: 'yyyy年' },
 } satisfies Record<string, LocalizedText>;
 
-const HOUR_PATTERNS: LocalizedText = { en: 'h aaa', zh: 'Bh点' };
+const HOUR_PATTERNS: LocalizedText = { en: 'h aaa', zh: 'H点左右' };
 
 export type DateStyle = keyof typeof PATTERNS;
 

@@ -29,7 +29,7 @@ export function BackupScreen(): ReactNode {
         header={<ScreenHeader title={t('backup.restore')} subtitle={flow.filename} />}
         footer={<ImportStepActions step={step} flow={flow} />}
       >
-        <ScreenScrollView>
+        <ScreenScrollView key={step.status}>
           <ImportStepContent step={step} />
         </ScreenScrollView>
       </Screen>

@@ -10,7 +10,6 @@ import { FigureFields } from '../components/form/FigureFields';
 import { FormScreen } from '../components/form/FormScreen';
 import { ServingFields } from '../components/form/ServingFields';
 import { TypeSelector } from '../components/form/TypeSelector';
-import { ScreenScrollView } from '../components/layout/ScreenScrollView';
 import { Text } from '../components/Text';
 import { changeDrinkType, createDrinkDraft, createEmptyDrinkDraft } from '../domain/drinkDraft';
 import type { Drink } from '../domain/types';
@@ -77,28 +76,27 @@ export function CustomDrinkScreen({
       figures={!isTypingText && figures}
       onSave={saveOrShowErrors}
       onDelete={editedDrink && (() => setIsConfirmingDelete(true))}
+      scrollRef={scrollView}
     >
-      <ScreenScrollView ref={scrollView}>
-        <IdentityFields
-          draft={draft}
-          errors={errors}
-          onChange={setDraft}
-          onFocusChange={setIsTextFocused}
-        />
-        <TypeSelector type={draft.type} onChange={type => setDraft(changeDrinkType(draft, type))} />
-        <ArtworkPicker
-          imageKey={draft.imageKey}
-          onChange={imageKey => setDraft({ ...draft, imageKey })}
-        />
-        <Text role="heading" variant="section">
-          {t('customDrink.defaults')}
-        </Text>
-        <ServingFields
-          type={draft.type}
-          serving={draft.serving}
-          onChange={serving => setDraft({ ...draft, serving })}
-        />
-      </ScreenScrollView>
+      <IdentityFields
+        draft={draft}
+        errors={errors}
+        onChange={setDraft}
+        onFocusChange={setIsTextFocused}
+      />
+      <TypeSelector type={draft.type} onChange={type => setDraft(changeDrinkType(draft, type))} />
+      <ArtworkPicker
+        imageKey={draft.imageKey}
+        onChange={imageKey => setDraft({ ...draft, imageKey })}
+      />
+      <Text role="heading" variant="section">
+        {t('customDrink.defaults')}
+      </Text>
+      <ServingFields
+        type={draft.type}
+        serving={draft.serving}
+        onChange={serving => setDraft({ ...draft, serving })}
+      />
       {editedDrink && isConfirmingDelete && (
         <ConfirmDialog
           title={t('customDrink.deleteTitle')}

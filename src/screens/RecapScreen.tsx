@@ -21,7 +21,7 @@ import { useServices } from '../hooks/useServices';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import type { RootScreenProps } from '../navigation/routes';
 import { selectRecap } from '../state/logSelectors';
-import { messageShown } from '../state/noticesSlice';
+import { messageShown, noticeDismissed } from '../state/noticesSlice';
 
 export function RecapScreen({ route }: RootScreenProps<'Recap'>): ReactNode {
   const { unit, dateKey } = route.params;
@@ -40,6 +40,7 @@ export function RecapScreen({ route }: RootScreenProps<'Recap'>): ReactNode {
       return;
     }
     const filename = `cupful-${unit === 'year' ? getYear(dateKey) : getMonthKey(dateKey)}.png`;
+    dispatch(noticeDismissed('message'));
     try {
       await exporter.shareImage(filename, await viewCapture.capturePng(picture.current));
     } catch {

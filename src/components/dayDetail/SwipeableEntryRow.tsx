@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import type { Entry } from '../../domain/types';
@@ -49,19 +49,15 @@ export function SwipeableEntryRow({ entry, onDelete }: Props): ReactNode {
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      <View style={isOpen && styles.swipedRow}>
-        <EntryRow entry={entry} onDelete={requestDelete} />
-      </View>
+      <EntryRow entry={entry} isSwiped={isOpen} onDelete={requestDelete} />
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Releasing a swipe must not count as a press on the row.
-  swipedRow: { pointerEvents: 'box-only' },
   action: {
     minWidth: 84,
     alignItems: 'center',

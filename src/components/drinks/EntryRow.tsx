@@ -7,13 +7,29 @@ import type { Entry } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { DrinkRow } from './DrinkRow';
 
-type Props = { entry: Entry; onDelete?: () => void };
+type Props = {
+  entry: Entry;
+  /** Releasing a swipe must not count as a press. */
+  isSwiped?: boolean;
+  onDelete?: () => void;
+};
 
 /** A logged cup. Pressing it opens Edit Entry. */
-export const EntryRow = memo(function EntryRowBase({ entry, onDelete }: Props): ReactNode {
+export const EntryRow = memo(function EntryRowBase({
+  entry,
+  isSwiped = false,
+  onDelete,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { formatName, formatBrand, language } = useFormatter();
-  const params = { entryId: entry.id, dateKey: entry.dateKey };
+
+  function openEditor(): void {
+    if (!isSwiped) {
+      const params = { entryId: entry.id, dateKey: entry.dateKey };
+      navigation.navigate('Editor', { screen: 'EditEntry', params });
+    }
+  }
+
   return (
     <DrinkRow
       drink={entry}
@@ -27,7 +43,7 @@ export const EntryRow = memo(function EntryRowBase({ entry, onDelete }: Props): 
       priceCents={entry.priceCents}
       kcal={entry.kcal}
       rating={entry.rating}
-      onPress={() => navigation.navigate('Editor', { screen: 'EditEntry', params })}
+      onPress={openEditor}
       onDelete={onDelete}
     />
   );

@@ -13,7 +13,6 @@ import { ErrorText } from '../ErrorText';
 import { FormScreen } from '../form/FormScreen';
 import { ServingFields } from '../form/ServingFields';
 import { TypeSelector } from '../form/TypeSelector';
-import { ScreenScrollView } from '../layout/ScreenScrollView';
 import { TextField } from '../TextField';
 import { EntryFigures } from './EntryFigures';
 import { EntryHeadline } from './EntryHeadline';
@@ -42,7 +41,7 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
     Keyboard.dismiss();
     if (errors.date) {
       scrollView.current?.scrollTo({ y: 0 });
-    } else if (errors.note) {
+    } else if (errors.note ?? errors.price ?? errors.kcal) {
       scrollView.current?.scrollToEnd();
     }
     form.saveDraft();
@@ -55,40 +54,36 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
       figures={!isTypingNote && <EntryFigures draft={draft} errors={errors} onChange={setDraft} />}
       onSave={saveOrShowErrors}
       onDelete={editedEntry && (() => setIsConfirmingDelete(true))}
+      scrollRef={scrollView}
+      onResize={keepNoteInView}
     >
-      <ScreenScrollView
-        ref={scrollView}
-        onLayout={keepNoteInView}
-        onContentSizeChange={keepNoteInView}
+      <EntryHeadline
+        draft={draft}
+        onChangeTime={consumedAt => setDraft({ ...draft, consumedAt })}
+      />
+      <ErrorText message={errors.date && t('fieldErrors.future_date')} />
+      <TypeSelector type={draft.type} onChange={type => setDraft(changeType(draft, type))} />
+      <ServingFields
+        type={draft.type}
+        serving={draft.serving}
+        onChange={serving => setDraft(changeServing(draft, serving))}
       >
-        <EntryHeadline
-          draft={draft}
-          onChangeTime={consumedAt => setDraft({ ...draft, consumedAt })}
-        />
-        <ErrorText message={errors.date && t('fieldErrors.future_date')} />
-        <TypeSelector type={draft.type} onChange={type => setDraft(changeType(draft, type))} />
-        <ServingFields
-          type={draft.type}
-          serving={draft.serving}
-          onChange={serving => setDraft(changeServing(draft, serving))}
-        >
-          <View style={isNoteFocused || draft.note !== '' ? styles.wideNote : styles.emptyNote}>
-            <TextField
-              multiline
-              label={t('form.note')}
-              placeholder={t('form.optional')}
-              value={draft.note}
-              onChangeText={note => setDraft({ ...draft, note })}
-              onFocus={() => setIsNoteFocused(true)}
-              onBlur={() => setIsNoteFocused(false)}
-              error={describeError(errors.note, MAX_NOTE_LENGTH)}
-            />
-          </View>
-        </ServingFields>
-        {!isTypingNote && (
-          <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
-        )}
-      </ScreenScrollView>
+        <View style={isNoteFocused || draft.note !== '' ? styles.wideNote : styles.emptyNote}>
+          <TextField
+            multiline
+            label={t('form.note')}
+            placeholder={t('form.optional')}
+            value={draft.note}
+            onChangeText={note => setDraft({ ...draft, note })}
+            onFocus={() => setIsNoteFocused(true)}
+            onBlur={() => setIsNoteFocused(false)}
+            error={describeError(errors.note, MAX_NOTE_LENGTH)}
+          />
+        </View>
+      </ServingFields>
+      {!isTypingNote && (
+        <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
+      )}
       {editedEntry && isConfirmingDelete && (
         <DeleteEntryDialog
           entry={editedEntry}

@@ -28,6 +28,7 @@ import { Card } from '../Card';
 import { DateTimeDialog } from '../DateTimeDialog';
 import { LiveCup } from '../form/LiveCup';
 import { Icon } from '../Icon';
+import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -76,9 +77,9 @@ export function EntryHeadline({ draft, onChangeTime }: Props): ReactNode {
         <Text variant="label" color="onPrimaryContainer">
           {formatBrand(draft.drink.brand)}
         </Text>
-        <Text variant="header" color="onPrimaryContainer">
+        <ShrinkingText variant="header" smallerVariant="section" color="onPrimaryContainer">
           {formatName(draft.drink)}
-        </Text>
+        </ShrinkingText>
         <View style={styles.pills}>
           <Pill
             glyph={Calendar}

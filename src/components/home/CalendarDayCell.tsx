@@ -49,16 +49,26 @@ export const CalendarDayCell = memo(function CalendarDayCellBase({
       onPress={() => onPress(dateKey)}
       style={styles.cell}
     >
+      {isToday && <View style={[styles.todayRing, { borderColor: colors.primary }]} />}
       {latestType ? (
         <View style={[styles.tile, { backgroundColor: colors.artworkBackground }]}>
-          <Text
-            variant="badge"
-            color="onArtwork"
-            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
-            style={styles.cornerNumber}
-          >
-            {getDayOfMonth(dateKey)}
-          </Text>
+          <View style={styles.corners}>
+            <Text
+              variant="badge"
+              color="onArtwork"
+              maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+              style={styles.cornerNumber}
+            >
+              {getDayOfMonth(dateKey)}
+            </Text>
+            {cupCount > 1 && (
+              <View style={[styles.badge, { backgroundColor: colors.badge }]}>
+                <Text variant="badge" color="onBadge" allowFontScaling={false} isCentered>
+                  {cupCount}
+                </Text>
+              </View>
+            )}
+          </View>
           <View style={styles.icon}>
             <TypeIcon type={latestType} size={32} />
           </View>
@@ -73,14 +83,6 @@ export const CalendarDayCell = memo(function CalendarDayCellBase({
           {getDayOfMonth(dateKey)}
         </Text>
       )}
-      {isToday && <View style={[styles.todayRing, { borderColor: colors.primary }]} />}
-      {cupCount > 1 && (
-        <View style={[styles.badge, { backgroundColor: colors.badge }]}>
-          <Text variant="badge" color="onBadge" allowFontScaling={false} isCentered>
-            {cupCount}
-          </Text>
-        </View>
-      )}
     </Touchable>
   );
 });
@@ -94,6 +96,8 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   tile: { flexGrow: 1, justifyContent: 'space-between', padding: 2, borderRadius: 14 },
+  // The badge moves below the number when large text leaves no room beside it.
+  corners: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   cornerNumber: { paddingLeft: 3 },
   icon: { alignItems: 'flex-end', marginTop: -5 },
   todayRing: {
@@ -106,9 +110,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   badge: {
-    position: 'absolute',
-    top: -1,
-    right: -1,
+    margin: -3,
+    marginLeft: 'auto',
     minWidth: 16,
     paddingHorizontal: 2,
     paddingVertical: 1,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { toDateKey } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { IconButton } from '../IconButton';
+import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 
 type Props = { currentTime: number; todayCupCount: number; onOpenHistory: () => void };
@@ -24,9 +25,9 @@ export function Greeting({ currentTime, todayCupCount, onOpenHistory }: Props): 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text role="heading" variant="title">
+        <ShrinkingText role="heading" variant="title" smallerVariant="header">
           {t(`home.${getDayPart(now.getHours())}`)}
-        </Text>
+        </ShrinkingText>
         <Text color="onSurfaceVariant">
           {formatDay(toDateKey(now))}
           {todayCupCount > 0 && ` · ${t('home.cupsToday', { cups: formatCups(todayCupCount) })}`}

@@ -16,6 +16,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { CalendarDayCell } from './CalendarDayCell';
@@ -48,9 +49,9 @@ export function MonthCalendar({ todayKey, onOpenDay }: Props): ReactNode {
           onPress={() => setIsPickerOpen(true)}
           style={styles.monthButton}
         >
-          <Text variant="section" style={styles.monthLabel}>
+          <ShrinkingText variant="section" smallerVariant="chip" style={styles.monthLabel}>
             {formatter.formatDate(getFirstDateKey(monthKey), 'monthYear')}
-          </Text>
+          </ShrinkingText>
           <Icon glyph={ChevronDown} size={16} />
         </Touchable>
         <IconButton

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
+import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 
 type Props = {
@@ -28,9 +29,9 @@ export function ScreenHeader({ title, subtitle, isModalRoot = false, trailing }:
         onPress={() => navigation.goBack()}
       />
       <View style={styles.texts}>
-        <Text role="heading" variant="header">
+        <ShrinkingText role="heading" variant="header" smallerVariant="section">
           {title}
-        </Text>
+        </ShrinkingText>
         {subtitle !== undefined && (
           <Text variant="caption" color="onSurfaceVariant">
             {subtitle}

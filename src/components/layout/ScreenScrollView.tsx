@@ -12,6 +12,8 @@ export function ScreenScrollView({ children, ...scrollProps }: Props): ReactNode
   return (
     <ScrollView
       {...scrollProps}
+      // A hardware keyboard can then scroll a page that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

@@ -54,7 +54,7 @@ export function Notice({ tone, glyph, lines, action, onDismiss }: Props): ReactN
         <View style={styles.lines}>
           {lines.map(({ title, body }) => (
             <View key={title}>
-              <Text variant="label" color={content}>
+              <Text variant="label" color={content} numberOfLines={action ? 2 : undefined}>
                 {title}
               </Text>
               {body !== undefined && (

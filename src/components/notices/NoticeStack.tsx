@@ -34,7 +34,11 @@ function GoalNotice({ goals }: { goals: GoalProgress[] }): ReactNode {
   const formatter = useFormatter();
   const lines = goals.map((goal, index) => {
     const { title, body } = describeExceededGoal(goal, formatter);
-    return { title: index === 0 ? t('goals.savedAndExceeded', { exceeded: title }) : title, body };
+    return {
+      title: index === 0 ? t('goals.savedAndExceeded', { exceeded: title }) : title,
+      // Several goals with their details would cover a small screen.
+      body: goals.length === 1 ? body : undefined,
+    };
   });
   return (
     <Notice

@@ -38,6 +38,7 @@ export function DataSettings(): ReactNode {
         glyph={Share}
         label={t('settings.exportCsv')}
         value={exportStatus}
+        accessibleName={t('settings.exportCsv')}
         isDisabled={entryCount === 0}
         onPress={() => runLongTask(onProgress => dispatch(exportCsv(onProgress)))}
       />

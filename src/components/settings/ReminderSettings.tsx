@@ -56,6 +56,8 @@ export function ReminderSettings(): ReactNode {
 
   return (
     <>
+      {/* Above the toggles, because the tab bar can cover what is below them. */}
+      {problem && <ProblemHint problem={problem} />}
       <ListGroup
         title={t('settings.reminders')}
         footnote={t('settings.reminderPause', { dayCount: REMINDER_DAY_COUNT })}
@@ -79,7 +81,6 @@ export function ReminderSettings(): ReactNode {
           onChange={isOn => setToggle('goalAlerts', isOn)}
         />
       </ListGroup>
-      {problem && <ProblemHint problem={problem} />}
       {isPickerOpen && (
         <DateTimeDialog
           mode="time"

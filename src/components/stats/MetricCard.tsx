@@ -11,6 +11,7 @@ import { formatDecimal } from '../../i18n/numberFormats';
 import type { ColorRole } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../Card';
+import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 import { BarChart, type BarLabels } from './BarChart';
 import { ComparisonBadge } from './ComparisonBadge';
@@ -53,9 +54,9 @@ export function MetricCard({
           <Text variant="captionStrong" color="onSurfaceVariant">
             {t(`metrics.${metric}`)}
           </Text>
-          <Text variant="figure">
+          <ShrinkingText variant="figure" smallerVariant="header">
             {metric === 'cupCount' ? formatDecimal(value) : formatMetric(metric, value)}
-          </Text>
+          </ShrinkingText>
           {mode === 'average' && (
             <Text variant="caption" color="onSurfaceVariant">
               {t('stats.divisor', { count: elapsedDayCount })}

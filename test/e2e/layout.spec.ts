@@ -1,0 +1,27 @@
+import { ALL_SCENES } from '../../scripts/preview/allScenes';
+import { showScene } from '../../scripts/preview/scene';
+import { expect, test } from './fixtures';
+
+/** Runs in the page. Lists the texts that reach past a side of the screen, outside a carousel. */
+function listTextsOffScreen() {
+  const isInCarousel = element =>
+    element &&
+    (getComputedStyle(element).overflowX === 'auto' || isInCarousel(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
+    .filter(element => {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < 0 || right > window.innerWidth) && !isInCarousel(element);
+    })
+    .map(element => element.textContent);
+}
+
+test.use({ viewport: { width: 320, height: 693 } });
+
+// A swiped row lies partly off the screen by design.
+for (const scene of ALL_SCENES.filter(({ name }) => name !== 'day-swiped')) {
+  test(`${scene.name} fits 320 points at 200% font size`, async ({ driver, page }) => {
+    await showScene(driver, scene, 2);
+
+    expect(await page.evaluate(listTextsOffScreen)).toEqual([]);
+  });
+}
