@@ -5,6 +5,7 @@ import { AddDrinkScreen } from '../screens/AddDrinkScreen';
 import { CustomDrinkScreen } from '../screens/CustomDrinkScreen';
 import { EditEntryScreen } from '../screens/EditEntryScreen';
 import { NewEntryScreen } from '../screens/NewEntryScreen';
+import { renderPausedWhileHidden } from './PausedWhileHidden';
 import type { EditorRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<EditorRoutes>();
@@ -12,7 +13,7 @@ const Stack = createNativeStackNavigator<EditorRoutes>();
 export function EditorNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="AddDrink" component={AddDrinkScreen} />
+      <Stack.Screen name="AddDrink" component={AddDrinkScreen} layout={renderPausedWhileHidden} />
       <Stack.Screen name="NewEntry" component={NewEntryScreen} />
       <Stack.Screen name="EditEntry" component={EditEntryScreen} />
       <Stack.Screen name="CustomDrink" component={CustomDrinkScreen} />

@@ -5,6 +5,7 @@ import { TabBar } from '../components/TabBar';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
+import { renderPausedWhileHidden } from './PausedWhileHidden';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -17,7 +18,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Stats" component={StatsScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} layout={renderPausedWhileHidden} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

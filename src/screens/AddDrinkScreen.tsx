@@ -69,8 +69,8 @@ export function AddDrinkScreen({ navigation, route }: EditorScreenProps<'AddDrin
       }
     >
       <ScreenList
+        key={drinkKeys.join()}
         data={drinkKeys}
-        scrollResetKey={drinkKeys}
         keyExtractor={drinkKey => drinkKey}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0} isLast={index === drinkKeys.length - 1}>

@@ -76,8 +76,8 @@ export function HistoryScreen({
       }
     >
       <ScreenList
+        key={JSON.stringify(filter)}
         data={entries}
-        scrollResetKey={filter}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (
           <HistoryItem
