@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '../../src/domain/types';
 import { TRANSLATORS } from '../../src/i18n/translators';
-import { TEXT_VARIANTS } from '../../src/theme/typography';
 
 export const TIME_ZONE = 'Asia/Shanghai';
 export const LOCALES: Record<Language, string> = { en: 'en-US', zh: 'zh-CN' };
@@ -11,17 +10,21 @@ const DEFAULT_TIME = '2027-01-22T15:20:00+08:00';
 
 type OpenOptions = { time?: string; fontScale?: number };
 
-/** react-native-web ignores the system font size, so this scales each text variant with CSS. */
-function createFontScaleCss(fontScale: number): string {
-  const scalable = ':not([data-testid="recap-picture"] *)';
-  const rules = Object.values(TEXT_VARIANTS).map(
-    ({ fontSize, lineHeight }) =>
-      `[style*="font-size: ${fontSize}px"]${scalable} {
-        font-size: ${fontSize * fontScale}px !important;
-        line-height: ${lineHeight * fontScale}px !important;
-      }`,
-  );
-  return rules.join('\n');
+/** Runs in the page. react-native-web ignores the system font size, so this scales the CSS. */
+function scaleFonts(fontScale: number): void {
+  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
+  const overrides = rules
+    .filter(rule => rule instanceof CSSStyleRule)
+    .flatMap(({ selectorText, style }) =>
+      ['font-size', 'line-height']
+        .filter(property => selectorText.startsWith('.r-') && style.getPropertyValue(property))
+        .map(
+          property => `${selectorText}:not([data-testid="recap-picture"] *) {
+            ${property}: calc(${style.getPropertyValue(property)} * ${fontScale});
+          }`,
+        ),
+    );
+  document.head.insertAdjacentHTML('beforeend', `<style>${overrides.join('')}</style>`);
 }
 
 /** Operates the preview through accessible names, in either language. */
@@ -42,8 +45,9 @@ export class PreviewDriver {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await this.page.clock.install({ time: new Date(time) });
     await this.page.goto(`/?${query}`);
+    await this.page.locator('#root svg').first().waitFor();
     if (fontScale) {
-      await this.page.addStyleTag({ content: createFontScaleCss(fontScale) });
+      await this.page.evaluate(scaleFonts, fontScale);
     }
   }
 

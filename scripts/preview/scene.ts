@@ -23,7 +23,6 @@ export async function showScene(
   fontScale?: number,
 ): Promise<void> {
   await driver.open(scene.query, { time: scene.time, fontScale });
-  await driver.page.locator('#root svg').first().waitFor();
   await scene.arrange?.(driver);
   await driver.page.evaluate(() => document.fonts.ready);
   await driver.page.waitForTimeout(SETTLE_MS);

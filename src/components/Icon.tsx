@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '../theme/colors';
@@ -8,7 +8,7 @@ import { useTheme } from '../theme/useTheme';
 
 type Props = { glyph: LucideIcon; color?: ColorRole; size?: number; isFilled?: boolean };
 
-export function Icon({
+export const Icon = memo(function IconBase({
   glyph: Glyph,
   color = 'onSurface',
   size = ICON_SIZE,
@@ -24,7 +24,7 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 },

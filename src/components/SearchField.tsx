@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADII, SPACING } from '../theme/tokens';
-import { getInputFont } from '../theme/typography';
+import { INPUT_FONTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -40,7 +40,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, getInputFont('bodyLarge'), { color: colors.onSurface }]}
+        style={[styles.input, INPUT_FONTS.bodyLarge, { color: colors.onSurface }]}
       />
       {query !== '' && (
         <IconButton

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { ColorRole } from '../theme/colors';
 import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorRole; isCentered?: boolean };
-
-const CENTERED = { textAlign: 'center' } as const;
 
 export function Text({
   variant = 'body',
@@ -20,7 +18,16 @@ export function Text({
   return (
     <NativeText
       {...textProps}
-      style={[TEXT_VARIANTS[variant], { color: colors[color] }, isCentered && CENTERED, style]}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

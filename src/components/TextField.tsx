@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { RADII, SPACING } from '../theme/tokens';
-import { getInputFont } from '../theme/typography';
+import { INPUT_FONTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
@@ -80,7 +80,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, getInputFont(variant), { color: colors.onSurface }]}
+            style={[styles.input, INPUT_FONTS[variant], { color: colors.onSurface }]}
           />
         </View>
       </Pressable>

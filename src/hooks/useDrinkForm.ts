@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { parseDrinkDraft, type DrinkDraft, type DrinkErrors } from '../domain/drinkDraft';
+import {
+  changeDrinkType,
+  parseDrinkDraft,
+  type DrinkDraft,
+  type DrinkErrors,
+} from '../domain/drinkDraft';
 import { getError } from '../domain/result';
-import type { Drink } from '../domain/types';
+import type { Drink, DrinkType, Serving } from '../domain/types';
 import { createDrink, deleteDrink, updateDrink } from '../state/drinkThunks';
 import { messageShown, type MessageCode } from '../state/noticesSlice';
 import { selectLanguage } from '../state/selectors';
@@ -14,6 +19,10 @@ import { useSubmit } from './useSubmit';
 export type DrinkForm = {
   draft: DrinkDraft;
   setDraft: (draft: DrinkDraft) => void;
+  // These three keep their identity, so that typing renders no picker again.
+  setType: (type: DrinkType) => void;
+  setServing: (serving: Serving) => void;
+  setImageKey: (imageKey: Drink['imageKey']) => void;
   errors: DrinkErrors;
   isSubmitting: boolean;
   failureCode: MessageCode | null;
@@ -64,6 +73,9 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
   return {
     draft,
     setDraft,
+    setType: useCallback(type => setDraft(previous => changeDrinkType(previous, type)), []),
+    setServing: useCallback(serving => setDraft(previous => ({ ...previous, serving })), []),
+    setImageKey: useCallback(imageKey => setDraft(previous => ({ ...previous, imageKey })), []),
     // Uncommitted pinyin makes a name look too long, so errors wait for the first Save.
     errors: (hasTriedToSave && getError(result)) || {},
     isSubmitting,

@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { toDateKey } from '../domain/dates';
-import { parseEntryDraft, type EntryDraft, type EntryErrors } from '../domain/entryDraft';
+import {
+  changeServing,
+  changeType,
+  parseEntryDraft,
+  type EntryDraft,
+  type EntryErrors,
+} from '../domain/entryDraft';
 import { getError } from '../domain/result';
-import type { Entry } from '../domain/types';
+import type { DrinkType, Entry, Serving } from '../domain/types';
 import { createEntry, deleteEntry, updateEntry } from '../state/entryThunks';
 import { saveConfirmed, type MessageCode } from '../state/noticesSlice';
 import { useAppDispatch } from './redux';
@@ -15,6 +21,10 @@ import { useSubmit } from './useSubmit';
 export type EntryForm = {
   draft: EntryDraft;
   setDraft: (draft: EntryDraft) => void;
+  // These three keep their identity, so that typing renders no picker again.
+  setType: (type: DrinkType) => void;
+  setServing: (serving: Serving) => void;
+  setRating: (rating: number | null) => void;
   errors: EntryErrors;
   isSubmitting: boolean;
   failureCode: MessageCode | null;
@@ -66,6 +76,9 @@ export function useEntryForm(initialDraft: EntryDraft, editedEntry?: Entry): Ent
   return {
     draft,
     setDraft,
+    setType: useCallback(type => setDraft(previous => changeType(previous, type)), []),
+    setServing: useCallback(serving => setDraft(previous => changeServing(previous, serving)), []),
+    setRating: useCallback(rating => setDraft(previous => ({ ...previous, rating })), []),
     errors,
     isSubmitting,
     failureCode,

@@ -6,12 +6,14 @@ import { ConfirmDialog } from '../components/ConfirmDialog';
 import { ArtworkPicker } from '../components/customDrink/ArtworkPicker';
 import { DrinkPreview } from '../components/customDrink/DrinkPreview';
 import { IdentityFields } from '../components/customDrink/IdentityFields';
+import { FieldGrid } from '../components/form/FieldGrid';
 import { FigureFields } from '../components/form/FigureFields';
 import { FormScreen } from '../components/form/FormScreen';
 import { ServingFields } from '../components/form/ServingFields';
+import { SyrupFields } from '../components/form/SyrupFields';
 import { TypeSelector } from '../components/form/TypeSelector';
 import { Text } from '../components/Text';
-import { changeDrinkType, createDrinkDraft, createEmptyDrinkDraft } from '../domain/drinkDraft';
+import { createDrinkDraft, createEmptyDrinkDraft } from '../domain/drinkDraft';
 import type { Drink } from '../domain/types';
 import { useAppStore } from '../hooks/redux';
 import { useDrinkForm } from '../hooks/useDrinkForm';
@@ -84,19 +86,15 @@ export function CustomDrinkScreen({
         onChange={setDraft}
         onFocusChange={setIsTextFocused}
       />
-      <TypeSelector type={draft.type} onChange={type => setDraft(changeDrinkType(draft, type))} />
-      <ArtworkPicker
-        imageKey={draft.imageKey}
-        onChange={imageKey => setDraft({ ...draft, imageKey })}
-      />
+      <TypeSelector type={draft.type} onChange={form.setType} />
+      <ArtworkPicker imageKey={draft.imageKey} onChange={form.setImageKey} />
       <Text role="heading" variant="section">
         {t('customDrink.defaults')}
       </Text>
-      <ServingFields
-        type={draft.type}
-        serving={draft.serving}
-        onChange={serving => setDraft({ ...draft, serving })}
-      />
+      <ServingFields type={draft.type} serving={draft.serving} onChange={form.setServing} />
+      <FieldGrid>
+        <SyrupFields type={draft.type} serving={draft.serving} onChange={form.setServing} />
+      </FieldGrid>
       {editedDrink && isConfirmingDelete && (
         <ConfirmDialog
           title={t('customDrink.deleteTitle')}

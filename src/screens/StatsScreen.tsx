@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HintCard } from '../components/HintCard';
-import { Icon } from '../components/Icon';
 import { Screen } from '../components/layout/Screen';
 import { ScreenScrollView } from '../components/layout/ScreenScrollView';
-import { formatRecapTitle } from '../components/recap/recapTitle';
 import { createBarLabels } from '../components/stats/barLabels';
-import { BrandRanking } from '../components/stats/BrandRanking';
+import { BreakdownCards } from '../components/stats/BreakdownCards';
 import { MetricCard } from '../components/stats/MetricCard';
 import { StatsControls } from '../components/stats/StatsControls';
-import { TypeShareCard } from '../components/stats/TypeShareCard';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import type { Period } from '../domain/periods';
 import type { StatisticsMode } from '../domain/statistics';
 import { METRICS } from '../domain/totals';
 import { useAppSelector } from '../hooks/redux';
 import { useFormatter } from '../hooks/useFormatter';
 import { useStatsPeriod } from '../hooks/useStatsPeriod';
-import { selectBreakdown, selectStatistics } from '../state/logSelectors';
+import { selectStatistics } from '../state/logSelectors';
 import { selectTodayKey } from '../state/selectors';
 
 export function StatsScreen(): ReactNode {
@@ -32,10 +28,9 @@ export function StatsScreen(): ReactNode {
   const { unit, period } = statsPeriod;
   const [mode, setMode] = useState<StatisticsMode>('total');
   const statistics = useAppSelector(state => selectStatistics(state, period, mode));
-  const breakdown = useAppSelector(state => selectBreakdown(state, period));
   const labels = statistics.buckets.map(bucket => createBarLabels(unit, bucket, formatter));
-  const hasEntries = breakdown.cupCount > 0;
-  const periodParams = { unit, dateKey: period.startKey };
+  // The cards below the charts start off screen, so they render after them.
+  const deferredPeriod = useDeferredValue<Period | null>(period, null);
 
   function openBar(index: number): void {
     const dateKey = statistics.buckets[index]?.period.startKey ?? period.startKey;
@@ -50,7 +45,7 @@ export function StatsScreen(): ReactNode {
     <Screen>
       <ScreenScrollView>
         <StatsControls statsPeriod={statsPeriod} mode={mode} onChangeMode={setMode} />
-        {!hasEntries && (
+        {statistics.figures.cupCount === 0 && (
           <HintCard
             drink={{ type: 'other', imageKey: 'glass/water' }}
             title={t('stats.emptyTitle')}
@@ -73,23 +68,7 @@ export function StatsScreen(): ReactNode {
             {t('stats.partialComparison', { count: statistics.comparedDayCount })}
           </Text>
         )}
-        {hasEntries && <TypeShareCard breakdown={breakdown} />}
-        {hasEntries && (
-          <BrandRanking
-            brands={breakdown.topBrands}
-            onOpenBrand={brand => navigation.navigate('History', { brand, ...periodParams })}
-          />
-        )}
-        {hasEntries && unit !== 'week' && (
-          <Touchable onPress={() => navigation.navigate('Recap', periodParams)}>
-            <HintCard
-              drink={{ type: 'other', imageKey: 'cup/grape', ice: 'normal' }}
-              title={formatRecapTitle(period, formatter)}
-              body={t('recap.invitation')}
-              trailing={<Icon glyph={ChevronRight} color="onPrimaryContainer" />}
-            />
-          </Touchable>
-        )}
+        {deferredPeriod && <BreakdownCards period={deferredPeriod} />}
       </ScreenScrollView>
     </Screen>
   );

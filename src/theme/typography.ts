@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const FONT_FAMILY = 'Nunito';
 
@@ -15,7 +15,7 @@ function createVariant(
   return { fontFamily: FONT_FAMILY, fontSize, lineHeight, fontWeight };
 }
 
-export const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = StyleSheet.create({
   display: createVariant(46, 56, '800'),
   title: createVariant(28, 36, '800'),
   figure: createVariant(24, 30, '800'),
@@ -28,12 +28,12 @@ export const TEXT_VARIANTS = {
   captionStrong: createVariant(12, 16, '700'),
   caption: createVariant(12, 16, '500'),
   badge: createVariant(10, 14, '800'),
-};
+});
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Omits the line height, which moves the text of an iOS input off center. */
-export function getInputFont(variant: TextVariant): TextStyle {
-  const { fontFamily, fontSize, fontWeight } = TEXT_VARIANTS[variant];
-  return { fontFamily, fontSize, fontWeight };
-}
+/** Without a line height, which moves the text of an iOS input off center. */
+export const INPUT_FONTS = StyleSheet.create({
+  bodyLarge: { ...TEXT_VARIANTS.bodyLarge, lineHeight: undefined },
+  figure: { ...TEXT_VARIANTS.figure, lineHeight: undefined },
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATALOG_BRANDS } from '../../domain/catalog';
@@ -6,6 +6,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { DrinkCategory } from '../../state/drinkSelectors';
 import { Chip } from '../Chip';
 import { HorizontalScroller } from '../HorizontalScroller';
+
+/** Enough to fill the screen's width. The other chips follow after the first paint. */
+const FIRST_RENDER_COUNT = 6;
 
 type Props = {
   category: DrinkCategory;
@@ -26,9 +29,10 @@ export const CategoryChips = memo(function CategoryChipsBase({
     { value: 'custom', label: t('addDrink.custom') },
     ...CATALOG_BRANDS.map(brand => ({ value: brand, label: brand.name[language] })),
   ];
+  const renderedCount = useDeferredValue(chips.length, FIRST_RENDER_COUNT);
   return (
     <HorizontalScroller>
-      {chips.map(({ value, label }) => (
+      {chips.slice(0, renderedCount).map(({ value, label }) => (
         <Chip
           key={label}
           role="radio"

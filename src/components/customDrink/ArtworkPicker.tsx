@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,10 @@ const IMAGE_KEYS: ImageKey[] = [
 type Props = { imageKey: ImageKey | null; onChange: (imageKey: ImageKey | null) => void };
 
 /** Pressing the current picture returns to the type's own. */
-export function ArtworkPicker({ imageKey, onChange }: Props): ReactNode {
+export const ArtworkPicker = memo(function ArtworkPickerBase({
+  imageKey,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -58,7 +61,7 @@ export function ArtworkPicker({ imageKey, onChange }: Props): ReactNode {
       </HorizontalScroller>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
-import { changeServing, changeType, type EntryDraft } from '../../domain/entryDraft';
+import type { EntryDraft } from '../../domain/entryDraft';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { Entry } from '../../domain/types';
 import { useEntryForm } from '../../hooks/useEntryForm';
@@ -10,8 +10,10 @@ import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { DeleteEntryDialog } from '../drinks/DeleteEntryDialog';
 import { ErrorText } from '../ErrorText';
+import { FieldGrid } from '../form/FieldGrid';
 import { FormScreen } from '../form/FormScreen';
 import { ServingFields } from '../form/ServingFields';
+import { SyrupFields } from '../form/SyrupFields';
 import { TypeSelector } from '../form/TypeSelector';
 import { TextField } from '../TextField';
 import { EntryFigures } from './EntryFigures';
@@ -24,7 +26,7 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
   const { t } = useTranslation();
   const describeError = useFieldErrorText();
   const form = useEntryForm(initialDraft, editedEntry);
-  const { draft, setDraft, errors } = form;
+  const { draft, setDraft, setType, setServing, setRating, errors } = form;
   const scrollView = useRef<ScrollView>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -62,12 +64,10 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
         onChangeTime={consumedAt => setDraft({ ...draft, consumedAt })}
       />
       <ErrorText message={errors.date && t('fieldErrors.future_date')} />
-      <TypeSelector type={draft.type} onChange={type => setDraft(changeType(draft, type))} />
-      <ServingFields
-        type={draft.type}
-        serving={draft.serving}
-        onChange={serving => setDraft(changeServing(draft, serving))}
-      >
+      <TypeSelector type={draft.type} onChange={setType} />
+      <ServingFields type={draft.type} serving={draft.serving} onChange={setServing} />
+      <FieldGrid>
+        <SyrupFields type={draft.type} serving={draft.serving} onChange={setServing} />
         <View style={isNoteFocused || draft.note !== '' ? styles.wideNote : styles.emptyNote}>
           <TextField
             multiline
@@ -80,10 +80,8 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
             error={describeError(errors.note, MAX_NOTE_LENGTH)}
           />
         </View>
-      </ServingFields>
-      {!isTypingNote && (
-        <RatingField rating={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
-      )}
+      </FieldGrid>
+      {!isTypingNote && <RatingField rating={draft.rating} onChange={setRating} />}
       {editedEntry && isConfirmingDelete && (
         <DeleteEntryDialog
           entry={editedEntry}

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { Touchable } from '../Touchable';
 type Props = { rating: number | null; onChange: (rating: number | null) => void };
 
 /** Pressing the current rating clears it. */
-export function RatingField({ rating, onChange }: Props): ReactNode {
+export const RatingField = memo(function RatingFieldBase({ rating, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -50,7 +50,7 @@ export function RatingField({ rating, onChange }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

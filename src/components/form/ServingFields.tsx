@@ -1,10 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { MAX_SYRUP_PUMPS } from '../../domain/limits';
-import { listOptions } from '../../domain/options';
-import { replaceSyrup, toggleAddOn } from '../../domain/serving';
+import { toggleAddOn } from '../../domain/serving';
 import { ICE_LABELS, MILK_LABELS, SIZE_LABELS, SWEETNESS_LABELS } from '../../domain/servingLabels';
 import {
   ICE_LEVELS,
@@ -16,22 +13,19 @@ import {
   type Serving,
 } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
-import { SPACING } from '../../theme/tokens';
 import type { Choice } from '../SegmentedControl';
 import { SelectField } from '../SelectField';
 import { AddOnChips } from './AddOnChips';
+import { FieldGrid } from './FieldGrid';
 
-const NO_SYRUP = 'none';
+type Props = { type: DrinkType; serving: Serving; onChange: (serving: Serving) => void };
 
-type Props = {
-  type: DrinkType;
-  serving: Serving;
-  onChange: (serving: Serving) => void;
-  /** A field to place beside the syrup. */
-  children?: ReactNode;
-};
-
-export function ServingFields({ type, serving, onChange, children }: Props): ReactNode {
+/** Size, sweetness, ice, milk and add-ons. */
+export const ServingFields = memo(function ServingFieldsBase({
+  type,
+  serving,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
 
@@ -42,18 +36,9 @@ export function ServingFields({ type, serving, onChange, children }: Props): Rea
     return values.map(value => ({ value, label: labels[value][language] }));
   }
 
-  const syrupChoices = [
-    { value: NO_SYRUP, label: t('form.noSyrup') },
-    ...listOptions('syrup', type).map(({ id, label }) => ({ value: id, label: label[language] })),
-  ];
-  const pumpChoices = Array.from({ length: MAX_SYRUP_PUMPS + 1 }, (_, count) => ({
-    value: String(count),
-    label: t('form.pumpCount', { count }),
-  }));
-
   return (
     <>
-      <View style={styles.grid}>
+      <FieldGrid>
         <SelectField
           label={t('form.size')}
           choices={listChoices(SIZES, SIZE_LABELS)}
@@ -78,33 +63,12 @@ export function ServingFields({ type, serving, onChange, children }: Props): Rea
           value={serving.milkBase}
           onChange={milkBase => onChange({ ...serving, milkBase })}
         />
-      </View>
+      </FieldGrid>
       <AddOnChips
         type={type}
         selectedIds={serving.addOnIds}
         onToggle={id => onChange(toggleAddOn(serving, id))}
       />
-      <View style={styles.grid}>
-        <SelectField
-          label={t('form.syrup')}
-          choices={syrupChoices}
-          value={serving.syrupId ?? NO_SYRUP}
-          onChange={id => onChange(replaceSyrup(serving, id === NO_SYRUP ? null : id))}
-        />
-        {serving.syrupId !== null && (
-          <SelectField
-            label={t('form.pumps')}
-            choices={pumpChoices}
-            value={String(serving.syrupPumps)}
-            onChange={count => onChange({ ...serving, syrupPumps: Number(count) })}
-          />
-        )}
-        {children}
-      </View>
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TYPE_LABELS } from '../../domain/servingLabels';
@@ -9,7 +9,7 @@ import { SegmentedControl } from '../SegmentedControl';
 
 type Props = { type: DrinkType; onChange: (type: DrinkType) => void };
 
-export function TypeSelector({ type, onChange }: Props): ReactNode {
+export const TypeSelector = memo(function TypeSelectorBase({ type, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const choices = DRINK_TYPES.map(value => ({
@@ -20,4 +20,4 @@ export function TypeSelector({ type, onChange }: Props): ReactNode {
   return (
     <SegmentedControl label={t('form.type')} choices={choices} value={type} onChange={onChange} />
   );
-}
+});

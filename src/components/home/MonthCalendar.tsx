@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,10 @@ import { WeekdayHeadings } from './WeekdayHeadings';
 
 type Props = { todayKey: DateKey; onOpenDay: (dateKey: DateKey) => void };
 
-export function MonthCalendar({ todayKey, onOpenDay }: Props): ReactNode {
+export const MonthCalendar = memo(function MonthCalendarBase({
+  todayKey,
+  onOpenDay,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const currentMonthKey = getMonthKey(todayKey);
@@ -106,7 +109,7 @@ export function MonthCalendar({ todayKey, onOpenDay }: Props): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: SPACING.sm, paddingBottom: SPACING.md },

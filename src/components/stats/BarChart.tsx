@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type TextProps } from 'react-native';
 
 import type { ColorRole } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
@@ -27,11 +27,14 @@ type Props = {
   onOpenBar: (index: number) => void;
 };
 
-function AxisText({ children }: { children: string }): ReactNode {
+function AxisText(textProps: TextProps): ReactNode {
   return (
-    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
-      {children}
-    </Text>
+    <Text
+      {...textProps}
+      variant="caption"
+      color="onSurfaceVariant"
+      maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+    />
   );
 }
 
@@ -47,6 +50,7 @@ export function BarChart({
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const formatBar = (index: number): string => formatValue(values[index] ?? 0);
+  const getCenter = (index: number): number => (index + 0.5) / values.length;
 
   return (
     <View>
@@ -55,7 +59,7 @@ export function BarChart({
           <ChartTooltip
             text={`${labels[selectedIndex]?.short} · ${formatBar(selectedIndex)}`}
             accessibleName={t('stats.openBucket', { period: labels[selectedIndex]?.full })}
-            position={(selectedIndex + 0.5) / values.length}
+            position={getCenter(selectedIndex)}
             onPress={() => onOpenBar(selectedIndex)}
           />
         )}
@@ -67,16 +71,18 @@ export function BarChart({
             color={color}
             selectedIndex={selectedIndex}
           />
-          <View aria-hidden style={styles.row}>
-            {labels.map((label, index) => (
-              <View key={index} style={styles.slot}>
-                {label.axis !== '' && (
-                  <View style={styles.axisLabel}>
-                    <AxisText>{label.axis}</AxisText>
-                  </View>
-                )}
-              </View>
-            ))}
+          <View aria-hidden style={styles.periodAxis}>
+            {labels.map(
+              (label, index) =>
+                label.axis !== '' && (
+                  <AxisText
+                    key={index}
+                    style={[styles.periodLabel, { left: `${getCenter(index) * 100}%` }]}
+                  >
+                    {label.axis}
+                  </AxisText>
+                ),
+            )}
           </View>
           <View style={[StyleSheet.absoluteFill, styles.row]}>
             {labels.map((label, index) => (
@@ -104,9 +110,15 @@ const styles = StyleSheet.create({
   tooltipSlot: { minHeight: 30, paddingTop: 2 },
   row: { flexDirection: 'row' },
   plot: { flex: 1 },
-  slot: { flex: 1, minWidth: 0, alignItems: 'center' },
-  // Wider than its slot, since a label needs more room than one of 31 bars has.
-  axisLabel: { width: 48, alignItems: 'center', paddingTop: SPACING.xs },
+  slot: { flex: 1, minWidth: 0 },
+  periodAxis: { height: 24 },
+  periodLabel: {
+    position: 'absolute',
+    top: SPACING.xs,
+    width: 48,
+    marginLeft: -24,
+    textAlign: 'center',
+  },
   // Half a line taller at each end, so that the labels center on the grid lines.
   valueAxis: {
     minWidth: 36,
