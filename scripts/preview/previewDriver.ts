@@ -7,6 +7,8 @@ import { TRANSLATORS } from '../../src/i18n/translators';
 export const TIME_ZONE = 'Asia/Shanghai';
 export const LOCALES: Record<Language, string> = { en: 'en-US', zh: 'zh-CN' };
 const DEFAULT_TIME = '2027-01-22T15:20:00+08:00';
+/** Long enough for every transition and dialog animation to end. */
+const TRANSITION_TIMEOUT_MS = 450;
 
 type OpenOptions = { time?: string; fontScale?: number };
 
@@ -48,7 +50,17 @@ export class PreviewDriver {
     await this.page.locator('#root svg').first().waitFor();
     if (fontScale) {
       await this.page.evaluate(scaleFonts, fontScale);
+      // The app measures the larger text, and then moves its controls.
+      await this.waitForTransitions();
     }
+  }
+
+  async waitForTransitions(): Promise<void> {
+    await this.page.evaluate(async () => {
+      await document.fonts.ready;
+      await new Promise(requestAnimationFrame);
+    });
+    await this.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
   }
 
   getButton(name: string | RegExp): Locator {

@@ -14,9 +14,6 @@ export const CROWDED = 'sampleEntryCount=2000&scenario=crowded';
 export const DAMAGED = `${TYPICAL}&scenario=damaged`;
 export const FAILING_WRITE = `${TYPICAL}&scenario=failing-write`;
 
-/** Long enough for every transition and dialog animation to end. */
-const SETTLE_MS = 450;
-
 export async function showScene(
   driver: PreviewDriver,
   scene: Scene,
@@ -24,6 +21,5 @@ export async function showScene(
 ): Promise<void> {
   await driver.open(scene.query, { time: scene.time, fontScale });
   await scene.arrange?.(driver);
-  await driver.page.evaluate(() => document.fonts.ready);
-  await driver.page.waitForTimeout(SETTLE_MS);
+  await driver.waitForTransitions();
 }

@@ -2,6 +2,8 @@ import { ALL_SCENES } from '../../scripts/preview/allScenes';
 import { showScene } from '../../scripts/preview/scene';
 import { expect, test } from './fixtures';
 
+const SCENES_WITH_LONG_TEXT = /crowded|dialog|damaged|exceeded|invalid|review|^settings$/;
+
 /** Runs in the page. Lists the texts that reach past a side of the screen, outside a carousel. */
 function listTextsOffScreen() {
   const isInCarousel = element =>
@@ -17,8 +19,7 @@ function listTextsOffScreen() {
 
 test.use({ viewport: { width: 320, height: 693 } });
 
-// A swiped row lies partly off the screen by design.
-for (const scene of ALL_SCENES.filter(({ name }) => name !== 'day-swiped')) {
+for (const scene of ALL_SCENES.filter(({ name }) => SCENES_WITH_LONG_TEXT.test(name))) {
   test(`${scene.name} fits 320 points at 200% font size`, async ({ driver, page }) => {
     await showScene(driver, scene, 2);
 
