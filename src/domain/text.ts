@@ -30,3 +30,10 @@ export function compareText(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** Replaces each unpaired surrogate, which UTF-8 cannot encode, with U+FFFD. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd'));
+}

@@ -1,6 +1,7 @@
 import { getTimeOfDay } from '../dates';
 import { formatDecimalCents } from '../numbers';
 import { findOption } from '../options';
+import { replaceLoneSurrogates } from '../text';
 import type { EntriesByMonth, Entry, Language } from '../types';
 import { listEntriesOldestFirst } from './chronology';
 import {
@@ -8,7 +9,6 @@ import {
   BYTE_ORDER_MARK,
   EXPORT_HEADER,
   formatRows,
-  replaceLoneSurrogates,
   ROW_SEPARATOR,
 } from './csv/format';
 import { mapChunks } from './progress';

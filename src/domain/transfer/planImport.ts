@@ -1,9 +1,8 @@
 import { getBrandKey } from '../brands';
 import { memoizeByText } from '../memoize';
-import { normalizeText } from '../text';
+import { compareText, normalizeText, replaceLoneSurrogates } from '../text';
 import type { Drink, Entry } from '../types';
 import type { UserData } from '../userData';
-import { replaceLoneSurrogates } from './csv/format';
 import { pickPreferences } from './preferences';
 import { scaleProgress, visitItems } from './progress';
 import type { ImportFile, ImportPlan, MergeCounts, ProgressCallback } from './types';
@@ -58,42 +57,59 @@ function createDuplicateKeyGetter(): (entry: Entry) => string {
 }
 
 /**
+ * Gives an entry that came from a CSV the rating and the drink that only its backup has. Returns
+ * undefined when the backup has nothing to add.
+ */
+function completeEntry(stored: Entry, backup: Entry): Entry | undefined {
+  const lacksRating = stored.rating === null && backup.rating !== null;
+  const lacksDrink = stored.drinkId === null && backup.drinkId !== null;
+  if (!lacksRating && !lacksDrink) {
+    return undefined;
+  }
+  const { drinkId, imageKey, baseKcal } = lacksDrink ? backup : stored;
+  return { ...stored, drinkId, imageKey, baseKcal, rating: stored.rating ?? backup.rating };
+}
+
+/**
  * An entry is matched by its id or, failing that, with one stored entry that has its duplicate key.
  * Each stored entry is matched at most once, so two identical cups stay two.
  */
 async function mergeEntries(
-  fileEntries: readonly Entry[],
+  file: ImportFile,
   storedEntries: readonly Entry[],
   onProgress: ProgressCallback,
 ): Promise<Merge<Entry>> {
-  const fileById = indexById(fileEntries);
+  const fileById = indexById(file.entries);
   const storedById = indexById(storedEntries);
   const getDuplicateKey = createDuplicateKeyGetter();
-  const unmatchedCounts = new Map<string, number>();
-  const countUnmatchedEntry = (entry: Entry): void => {
+  const unmatchedByKey = new Map<string, Entry[]>();
+  const collectUnmatchedEntry = (entry: Entry): void => {
     if (!fileById.has(entry.id)) {
       const key = getDuplicateKey(entry);
-      unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
+      const duplicates = unmatchedByKey.get(key) ?? [];
+      duplicates.push(entry);
+      unmatchedByKey.set(key, duplicates);
     }
-  };
-  const claimDuplicate = (entry: Entry): boolean => {
-    const key = getDuplicateKey(entry);
-    const count = unmatchedCounts.get(key) ?? 0;
-    if (count > 0) {
-      unmatchedCounts.set(key, count - 1);
-    }
-    return count > 0;
   };
   const merge = createMerge<Entry>();
   const mergeEntry = (entry: Entry): void => {
     const storedEntry = storedById.get(entry.id);
-    if (!storedEntry && claimDuplicate(entry)) {
+    const duplicate = storedEntry ? undefined : unmatchedByKey.get(getDuplicateKey(entry))?.pop();
+    const completedEntry = duplicate && file.kind === 'backup' && completeEntry(duplicate, entry);
+    if (completedEntry) {
+      merge.counts.updatedCount += 1;
+      merge.records.push(completedEntry);
+    } else if (duplicate) {
       merge.counts.existingCount += 1;
     } else {
       mergeRecord(merge, entry, storedEntry);
     }
   };
-  await visitItems(storedEntries, countUnmatchedEntry, scaleProgress(onProgress, 0, 0.5));
+  await visitItems(storedEntries, collectUnmatchedEntry, scaleProgress(onProgress, 0, 0.5));
+  // A fixed order pairs the same entries when a file is restored again.
+  unmatchedByKey.forEach(duplicates =>
+    duplicates.sort((left, right) => compareText(left.id, right.id)),
+  );
   await visitItems([...fileById.values()], mergeEntry, scaleProgress(onProgress, 0.5, 1));
   return merge;
 }
@@ -105,7 +121,7 @@ export async function planImport(
   onProgress: ProgressCallback,
 ): Promise<ImportPlan> {
   const storedEntries = Object.values(stored.entriesByMonth).flat();
-  const entries = await mergeEntries(file.entries, storedEntries, onProgress);
+  const entries = await mergeEntries(file, storedEntries, onProgress);
   const drinks = mergeDrinks(file.drinks, stored.drinks);
   const preferences = pickPreferences(file.preferences, name => stored.settings[name] === null);
   return {

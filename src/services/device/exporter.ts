@@ -1,6 +1,7 @@
 import { CachesDirectoryPath, writeFile } from 'react-native-fs';
 import Share from 'react-native-share';
 
+import { replaceLoneSurrogates } from '../../domain/text';
 import type { Exporter, ShareOutcome } from '../types';
 
 const MIME_TYPES: Record<string, string> = {
@@ -9,10 +10,6 @@ const MIME_TYPES: Record<string, string> = {
   '.png': 'image/png',
   '.txt': 'text/plain',
 };
-
-// The UTF-8 encoder of react-native-fs throws on an unpaired surrogate.
-const UNPAIRED_SURROGATE =
-  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
 function getMimeType(filename: string): string {
   const mimeType = MIME_TYPES[filename.slice(filename.lastIndexOf('.'))];
@@ -37,7 +34,7 @@ async function shareFile(
 }
 
 export const exporter: Exporter = {
-  share: (filename, text) =>
-    shareFile(filename, text.replace(UNPAIRED_SURROGATE, '\ufffd'), 'utf8'),
+  // The UTF-8 encoder of react-native-fs throws on an unpaired surrogate.
+  share: (filename, text) => shareFile(filename, replaceLoneSurrogates(text), 'utf8'),
   shareImage: (filename, base64Png) => shareFile(filename, base64Png, 'base64'),
 };

@@ -126,3 +126,33 @@ it('writes nothing the second time, however ids and duplicate keys overlap', asy
   });
   await fc.assert(property, PROPERTY_OPTIONS);
 });
+
+describe('a backup restored after a CSV of the same log', () => {
+  it('adds the rating and the custom drink that the CSV lacked', async () => {
+    const imported = buildEntry({ note: 'Edited since' });
+    const original = buildEntry({ rating: 5, drinkId: 'drink-a', imageKey: 'cup/taro' });
+    const { batch } = await planMerge({ entries: [original] }, { entries: [imported] });
+    expect(batch.entries).toEqual([
+      { ...imported, rating: 5, drinkId: 'drink-a', imageKey: 'cup/taro' },
+    ]);
+  });
+
+  it('keeps a rating given since', async () => {
+    const { batch } = await planMerge(
+      { entries: [buildEntry({ rating: 5 })] },
+      { entries: [buildEntry({ rating: 2 })] },
+    );
+    expect(batch.entries).toEqual([]);
+  });
+
+  it('changes nothing the second time when one of two identical cups is rated', async () => {
+    const imported = [buildEntry(), buildEntry()];
+    const entries = [buildEntry({ rating: 5 }), buildEntry()];
+    const [rated] = (await planMerge({ entries }, { entries: imported })).batch.entries;
+    const unrated = imported.find(({ id }) => id !== rated.id);
+
+    const { batch } = await planMerge({ entries }, { entries: [rated, unrated] });
+
+    expect(batch.entries).toEqual([]);
+  });
+});

@@ -9,7 +9,6 @@ export const ADD_ON_SEPARATOR = '|';
 
 /** Also matches after apostrophes, so that text such as `'=1` survives `unescapeFormula`. */
 const FORMULA_START = /^'*[=+\-@\t\r]/;
-const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** Quotes every cell, and puts an apostrophe before text that a spreadsheet would evaluate. */
 export function formatRows(rows: string[][]): string {
@@ -24,9 +23,4 @@ export const EXPORT_HEADER = formatRows([[...EXPORT_COLUMNS]]);
 
 export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
-}
-
-/** Replaces each unpaired surrogate, which UTF-8 cannot encode, with U+FFFD. */
-export function replaceLoneSurrogates(text: string): string {
-  return text.replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd'));
 }
