@@ -1,4 +1,5 @@
 // What a new entry for a drink starts with: the last serving if it was logged, else its defaults.
+import { UNBRANDED_ID } from './brands';
 import { estimateCalories } from './calories';
 import { findCatalogDrink, localizeCatalogDrink } from './catalog';
 import { findLatestEntry, type DrinkKey } from './drinkUsage';
@@ -6,7 +7,15 @@ import { pickDrinkSnapshot, type DrinkSnapshot, type EntryDraft } from './entryD
 import { formatDecimalCents } from './numbers';
 import { getDefaultServing, pickServing, sumAddedPriceCents } from './serving';
 import { YUAN_SYMBOL } from './settings';
-import type { Drink, DrinkType, EntriesByMonth, Language, Serving, WallClockTime } from './types';
+import type {
+  Drink,
+  DrinkType,
+  EntriesByMonth,
+  Entry,
+  Language,
+  Serving,
+  WallClockTime,
+} from './types';
 
 export type PrefillContext = {
   log: EntriesByMonth;
@@ -49,11 +58,24 @@ export function createDefaultPrefill(drink: Drink, currency: string): Prefill {
   };
 }
 
+/** Editing a custom drink replaces its last serving with the defaults that the user just chose. */
+function isEditedSince(drink: Drink, entry: Entry): boolean {
+  return drink.updatedAt > drink.createdAt && drink.updatedAt > entry.createdAt;
+}
+
+/** A free cup from a shop was a treat, whereas an unbranded drink may always be free. */
+function getPriceAfterFreeCups(drink: Drink | undefined, currency: string): number | null {
+  if (!drink || findCatalogDrink(drink.id)?.brandId === UNBRANDED_ID) {
+    return 0;
+  }
+  return createDefaultPrefill(drink, currency).priceCents;
+}
+
 /** Returns undefined when `drinkKey` is neither a known drink nor in the log. */
 export function findPrefill(context: PrefillContext, drinkKey: DrinkKey): Prefill | undefined {
   const drink = findDrink(context, drinkKey);
   const lastEntry = findLatestEntry(context.log, drinkKey);
-  if (!lastEntry) {
+  if (!lastEntry || (drink && isEditedSince(drink, lastEntry))) {
     return drink && createDefaultPrefill(drink, context.currency);
   }
   const snapshot = drink ? toSnapshot(drink) : pickDrinkSnapshot(lastEntry);
@@ -62,7 +84,7 @@ export function findPrefill(context: PrefillContext, drinkKey: DrinkKey): Prefil
     drink: snapshot,
     type: lastEntry.type,
     serving: pickServing(lastEntry),
-    priceCents: lastPaidEntry?.priceCents ?? 0,
+    priceCents: lastPaidEntry?.priceCents ?? getPriceAfterFreeCups(drink, context.currency),
     kcal: lastEntry.kcalOverridden
       ? lastEntry.kcal
       : estimateCalories(snapshot.baseKcal, lastEntry),

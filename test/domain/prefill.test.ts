@@ -80,6 +80,23 @@ describe('a reused drink', () => {
     expect(openDraft(drinkId, { log }).priceText).toBe('12.00');
   });
 
+  test("offers a shop's price when every cup so far was free", () => {
+    const log = buildLog({ drinkId, priceCents: 0 });
+    expect(Number(openDraft(drinkId, { log }).priceText) * 100).toBe(catalogDrink.priceCents);
+  });
+
+  test('keeps an unbranded drink free when every cup so far was', () => {
+    const log = buildLog({ drinkId: 'unbranded-latte', priceCents: 0 });
+    expect(openDraft('unbranded-latte', { log }).priceText).toBe('0.00');
+  });
+
+  test("takes a custom drink's defaults when it was edited after its last entry", () => {
+    const drink = buildDrink({ defaultSize: 'xl', updatedAt: '2027-01-09T00:00:00.000Z' });
+    const log = buildLog({ drinkId: drink.id, size: 'small' });
+    const draft = openDraft(drink.id, { log, customDrinks: [drink] });
+    expect(draft).toMatchObject({ serving: { size: 'xl' }, priceText: '8.00' });
+  });
+
   test('keeps the price that the user paid in another currency', () => {
     const log = buildLog({ drinkId, priceCents: 450 });
     expect(openDraft(drinkId, { log, currency: '$' }).priceText).toBe('4.50');
