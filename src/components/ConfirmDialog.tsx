@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { RADII, SPACING } from '../theme/tokens';
@@ -8,10 +8,17 @@ import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-// The container passes its other props to the library's modal, but its types omit `onHide`.
+// The container passes its other props to the library's modal, but its types omit these.
 const DialogContainer: ComponentType<
-  ComponentProps<typeof Dialog.Container> & { onHide: () => void; 'aria-label': string }
+  ComponentProps<typeof Dialog.Container> & {
+    onHide?: () => void;
+    onDismiss?: () => void;
+    'aria-label': string;
+  }
 > = Dialog.Container;
+
+// `onHide` follows the fade. On iOS the native modal is gone only at `onDismiss`.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onHide';
 
 type Props = {
   title: string;
@@ -54,7 +61,7 @@ export function ConfirmDialog({
     <DialogContainer
       aria-label={title}
       visible={answer === null}
-      onHide={reportAnswer}
+      {...{ [HIDDEN_EVENT]: reportAnswer }}
       onBackdropPress={chooseCancel}
       onRequestClose={chooseCancel}
       contentStyle={[styles.dialog, background]}

@@ -6,14 +6,17 @@ import { useServices } from '../hooks/useServices';
 import type { DateTimePickerProps } from '../services/types';
 import { useTheme } from '../theme/useTheme';
 
-type Props = Omit<DateTimePickerProps, 'confirmLabel' | 'cancelLabel' | 'language' | 'colorScheme'>;
+type Props = Pick<
+  DateTimePickerProps,
+  'mode' | 'value' | 'maximumDate' | 'title' | 'onConfirm' | 'onCancel'
+>;
 
 /** The system picker, in the app's language and color scheme. */
 export function DateTimeDialog(props: Props): ReactNode {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { language } = useFormatter();
-  const { colorScheme } = useTheme();
+  const { colorScheme, colors } = useTheme();
   return (
     <DateTimePicker
       {...props}
@@ -21,6 +24,7 @@ export function DateTimeDialog(props: Props): ReactNode {
       cancelLabel={t('actions.cancel')}
       language={language}
       colorScheme={colorScheme}
+      accentColor={colors.primary}
     />
   );
 }

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { MIN_TARGET_SIZE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -14,9 +16,18 @@ type Props = {
   hasNext: boolean;
   onPrevious: () => void;
   onNext: () => void;
+  /** Offered while a past period is shown. */
+  onCurrent?: () => void;
 };
 
-export function PeriodStepper({ unit, label, hasNext, onPrevious, onNext }: Props): ReactNode {
+export function PeriodStepper({
+  unit,
+  label,
+  hasNext,
+  onPrevious,
+  onNext,
+  onCurrent,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [hasStepped, setHasStepped] = useState(false);
   useAnnouncement(hasStepped ? label : undefined);
@@ -33,9 +44,22 @@ export function PeriodStepper({ unit, label, hasNext, onPrevious, onNext }: Prop
         label={t(`stats.previous.${unit}`)}
         onPress={() => stepPeriod(onPrevious)}
       />
-      <Text variant="section" isCentered style={styles.label}>
+      <Text
+        variant="section"
+        isCentered
+        style={[styles.label, hasNext && onCurrent && styles.labelBesideButton]}
+      >
         {label}
       </Text>
+      {hasNext && onCurrent && (
+        <IconButton
+          glyph={CalendarCheck}
+          label={t('calendar.backToToday')}
+          color="primary"
+          background={null}
+          onPress={() => stepPeriod(onCurrent)}
+        />
+      )}
       <IconButton
         glyph={ChevronRight}
         label={t(`stats.next.${unit}`)}
@@ -49,4 +73,6 @@ export function PeriodStepper({ unit, label, hasNext, onPrevious, onNext }: Prop
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -2 },
   label: { flex: 1 },
+  // Balances the extra button, so that the label stays centered.
+  labelBesideButton: { marginLeft: MIN_TARGET_SIZE },
 });

@@ -14,11 +14,19 @@ type Props<Value> = {
   choices: Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** As wide as its labels. On a phone, growing segments would stretch it to the full width. */
+  isCompact?: boolean;
 };
 
-type SegmentProps = { label: string; icon?: ReactNode; isSelected: boolean; onPress: () => void };
+type SegmentProps = {
+  label: string;
+  icon?: ReactNode;
+  isSelected: boolean;
+  isCompact: boolean;
+  onPress: () => void;
+};
 
-function Segment({ label, icon, isSelected, onPress }: SegmentProps): ReactNode {
+function Segment({ label, icon, isSelected, isCompact, onPress }: SegmentProps): ReactNode {
   const { colors } = useTheme();
   const opacity = useAnimatedNumber(isSelected ? 1 : 0);
   return (
@@ -27,7 +35,7 @@ function Segment({ label, icon, isSelected, onPress }: SegmentProps): ReactNode 
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.segment}
+      style={[styles.segment, !isCompact && styles.growingSegment]}
     >
       <Animated.View style={[styles.indicator, { opacity, backgroundColor: colors.surface }]} />
       {icon && <View>{icon}</View>}
@@ -43,6 +51,7 @@ export function SegmentedControl<Value extends string>({
   choices,
   value,
   onChange,
+  isCompact = false,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -57,6 +66,7 @@ export function SegmentedControl<Value extends string>({
           label={choice.label}
           icon={choice.icon}
           isSelected={choice.value === value}
+          isCompact={isCompact}
           onPress={() => onChange(choice.value)}
         />
       ))}
@@ -71,8 +81,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     borderRadius: MIN_TARGET_SIZE / 2,
   },
+  growingSegment: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     minWidth: 72,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

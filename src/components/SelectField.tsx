@@ -20,13 +20,13 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-type FaceProps = { label: string; valueLabel: string | undefined; isActive: boolean };
+type FieldValueProps = { label: string; valueLabel: string | undefined; isActive: boolean };
 
-function FieldFace({ label, valueLabel, isActive }: FaceProps): ReactNode {
+function FieldValue({ label, valueLabel, isActive }: FieldValueProps): ReactNode {
   const { colors } = useTheme();
   const borderColor = isActive ? colors.primary : colors.outlineVariant;
   return (
-    <View style={[styles.face, { backgroundColor: colors.surface, borderColor }]}>
+    <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
       <View style={styles.texts}>
         <Text aria-hidden variant="caption" color="onSurfaceVariant">
           {label}
@@ -49,7 +49,7 @@ export function SelectField<Value extends string>({
   const { colors, colorScheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = choices.find(choice => choice.value === value)?.label;
-  const face = <FieldFace label={label} valueLabel={valueLabel} isActive={isOpen} />;
+  const fieldValue = <FieldValue label={label} valueLabel={valueLabel} isActive={isOpen} />;
   const items = choices.map(choice => (
     <Picker.Item
       key={choice.value}
@@ -67,7 +67,7 @@ export function SelectField<Value extends string>({
     return (
       <View style={styles.field}>
         <Touchable aria-label={label} accessibilityValue={{ text: valueLabel }} onPress={openSheet}>
-          {face}
+          {fieldValue}
         </Touchable>
         {isOpen && (
           <BottomSheet title={label} onClose={() => setIsOpen(false)}>
@@ -95,7 +95,7 @@ export function SelectField<Value extends string>({
       >
         {items}
       </Picker>
-      <View style={styles.dropdownCover}>{face}</View>
+      <View style={styles.dropdownCover}>{fieldValue}</View>
     </View>
   );
 }
@@ -103,7 +103,7 @@ export function SelectField<Value extends string>({
 const styles = StyleSheet.create({
   // Two fields share a row, until large text needs more than half of it.
   field: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
-  face: {
+  frame: {
     flexGrow: 1,
     minHeight: 56,
     flexDirection: 'row',

@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   tabs: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: 3 * MIN_TARGET_SIZE + 12,
     flexDirection: 'row',
     padding: 6,
     borderRadius: RADII.full,

@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   labelRow: {
+    // Above the input, which would otherwise take the touches in an accessory's hit slop.
+    zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

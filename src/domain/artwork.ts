@@ -1,4 +1,4 @@
-export const SILHOUETTES = ['cup', 'mug', 'glass'] as const;
+const SILHOUETTES = ['cup', 'mug', 'glass'] as const;
 
 export const LIQUID_COLORS = {
   milk_tea: '#E2B283',

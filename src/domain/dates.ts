@@ -28,7 +28,7 @@ export function getYear(key: MonthKey | DateKey): number {
 }
 
 /** 0 for January. */
-export function getMonthIndex(key: MonthKey | DateKey): number {
+function getMonthIndex(key: MonthKey | DateKey): number {
   return Number(key.slice(5, 7)) - 1;
 }
 

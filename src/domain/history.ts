@@ -1,8 +1,9 @@
-import { findBrand, getBrandKey, listBrandNames } from './brands';
+import { getBrandKey } from './brands';
 import { findCatalogDrink } from './catalog';
 import { listMonths, sortNewestFirst } from './log';
 import { memoizeByReference, memoizeByText } from './memoize';
 import { isInRange, type Period } from './periods';
+import { getTypedBrandSpellings, listPinyinSpellings } from './spellings';
 import { normalizeName, normalizeText, splitTerms } from './text';
 import type { DrinkType, EntriesByMonth, Entry } from './types';
 
@@ -16,20 +17,23 @@ export type HistoryFilter = {
 };
 
 const getBrandText = memoizeByText(brandName => {
-  const brand = findBrand(brandName);
-  return (brand ? listBrandNames(brand) : [brandName]).map(normalizeText).join('\n');
+  const { names, pinyin } = getTypedBrandSpellings(brandName);
+  return [...names, ...pinyin].join('\n');
 });
 
-const getCatalogNameText = memoizeByText(drinkId =>
-  Object.values(findCatalogDrink(drinkId)?.name ?? {})
-    .map(normalizeText)
-    .join('\n'),
-);
+const getCatalogNameText = memoizeByText(drinkId => {
+  const drink = findCatalogDrink(drinkId);
+  return drink
+    ? [drink.name.en, drink.name.zh, ...drink.aliases, ...listPinyinSpellings(drink.pinyin)]
+        .map(normalizeText)
+        .join('\n')
+    : '';
+});
 
 /** Returns one instance of equal texts, which saves memory and makes comparing them cheap. */
 const internText = memoizeByText(text => text);
 
-/** Brand, name and note, with a catalog brand or name in both languages. */
+/** Brand, name and note, with every spelling that finds a catalog brand or drink in Add Drink. */
 function createSearchText({ brand, name, drinkId, note }: Entry): string {
   const catalogNames = getCatalogNameText(drinkId ?? '');
   const noteText = note && normalizeText(note);

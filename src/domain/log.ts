@@ -21,7 +21,7 @@ export const sortNewestFirst = memoizeByReference((entries: readonly Entry[]): r
   [...entries].sort(compareNewestFirst),
 );
 
-export const groupByDay = memoizeByReference(
+const groupByDay = memoizeByReference(
   (monthEntries: readonly Entry[]): ReadonlyMap<DateKey, readonly Entry[]> =>
     groupByKey(monthEntries, entry => entry.dateKey),
 );

@@ -1,8 +1,14 @@
-import { findBrand, getBrand, listBrandNames, type Brand } from './brands';
+import { getBrand } from './brands';
 import { CATALOG, type CatalogDrink } from './catalog';
 import { getDrinkKey, type DrinkKey } from './drinkUsage';
 import { memoizeByReference } from './memoize';
 import { TYPE_LABELS } from './servingLabels';
+import {
+  getBrandSpellings,
+  getTypedBrandSpellings,
+  listPinyinSpellings,
+  type BrandSpellings,
+} from './spellings';
 import { normalizeText } from './text';
 import type { Drink, Entry } from './types';
 
@@ -20,30 +26,6 @@ export type SearchDocument = {
 
 /** Each list is in the order in which equally good matches rank. */
 export type SearchIndex = { logged: SearchDocument[]; unlogged: SearchDocument[] };
-
-type BrandSpellings = { names: string[]; pinyin: string[]; prefixes: string[] };
-
-function listPinyinSpellings(syllables: string[]): string[] {
-  return [syllables.join(''), syllables.map(syllable => syllable[0]).join('')];
-}
-
-const getBrandSpellings = memoizeByReference((brand: Brand): BrandSpellings => {
-  const names = listBrandNames(brand).map(normalizeText);
-  const syllables = brand.pinyin.split(' ');
-  // People shorten a brand to its first two syllables: ruixing for 瑞幸咖啡.
-  const shortSyllables = syllables.slice(0, 2);
-  return {
-    names,
-    pinyin: [...listPinyinSpellings(syllables), shortSyllables.join('')],
-    prefixes: [...names, syllables.join(''), shortSyllables.join('')],
-  };
-});
-
-function getTypedBrandSpellings(brandName: string): BrandSpellings {
-  const brand = findBrand(brandName);
-  const names = [normalizeText(brandName)];
-  return brand ? getBrandSpellings(brand) : { names, pinyin: [], prefixes: names };
-}
 
 function createDocument(
   drinkKey: DrinkKey,
@@ -69,7 +51,7 @@ function createCatalogDocument(drink: CatalogDrink): SearchDocument {
   return createDocument(drink.id, getBrandSpellings(getBrand(drink.brandId)), {
     names: [drink.name.en, drink.name.zh],
     aliases: [...drink.aliases, ...typeNames],
-    pinyin: listPinyinSpellings(drink.pinyin.split(' ')),
+    pinyin: listPinyinSpellings(drink.pinyin),
   });
 }
 

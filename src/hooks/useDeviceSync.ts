@@ -3,7 +3,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { deviceStateRead } from '../state/deviceSlice';
+import { appForegrounded, deviceStateRead } from '../state/deviceSlice';
 import { selectCurrentTime } from '../state/selectors';
 import { useAppDispatch, useAppSelector } from './redux';
 import { useServices } from './useServices';
@@ -23,6 +23,7 @@ export function useDeviceSync(): void {
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'active') {
         readDeviceState();
+        dispatch(appForegrounded());
       }
     });
     return () => {

@@ -43,7 +43,7 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const language = useAppSelector(selectLanguage);
-  const { isSubmitting, failureCode, submit } = useSubmit();
+  const { isSubmitting, failureCode, submitWrite } = useSubmit();
   const [draft, setDraft] = useState(initialDraft);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
@@ -52,7 +52,7 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
   function saveDraft(): boolean {
     setHasTriedToSave(true);
     if (result.isValid) {
-      submit(async () => {
+      submitWrite(async () => {
         const drink = await dispatch(
           editedDrink ? updateDrink(editedDrink, result.value) : createDrink(result.value),
         );
@@ -63,7 +63,7 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
   }
 
   function deleteEditedDrink(drink: Drink): void {
-    submit(async () => {
+    submitWrite(async () => {
       await dispatch(deleteDrink(drink.id));
       dispatch(messageShown('drinkDeleted'));
       leaveGuard.leaveWithoutAsking(() => navigation.goBack());

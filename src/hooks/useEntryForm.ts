@@ -38,7 +38,7 @@ export function useEntryForm(initialDraft: EntryDraft, editedEntry?: Entry): Ent
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const sendGoalAlerts = useGoalAlerts();
-  const { isSubmitting, failureCode, submit } = useSubmit();
+  const { isSubmitting, failureCode, submitWrite } = useSubmit();
   const [draft, setDraft] = useState(initialDraft);
   const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
 
@@ -55,7 +55,7 @@ export function useEntryForm(initialDraft: EntryDraft, editedEntry?: Entry): Ent
     if (!result.isValid) {
       return;
     }
-    submit(async () => {
+    submitWrite(async () => {
       const { dueGoals } = await dispatch(
         editedEntry ? updateEntry(editedEntry, result.value) : createEntry(result.value),
       );
@@ -66,7 +66,7 @@ export function useEntryForm(initialDraft: EntryDraft, editedEntry?: Entry): Ent
   }
 
   function deleteEditedEntry(entry: Entry): void {
-    submit(async () => {
+    submitWrite(async () => {
       await dispatch(deleteEntry(entry));
       closeEditor();
     }, 'deleteFailed');

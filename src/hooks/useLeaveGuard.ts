@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 
 export type LeaveGuard = {
   /** True while the user is being asked whether to discard their changes. */
-  isAsking: boolean;
+  isDialogOpen: boolean;
   confirmLeave: () => void;
-  closeQuestion: () => void;
+  closeDialog: () => void;
   /** Runs `navigate` without asking, for use after a save. */
   leaveWithoutAsking: (navigate: () => void) => void;
 };
@@ -21,10 +21,10 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   useEffect(() => exit?.navigate(), [exit]);
 
   return {
-    isAsking: blockedAction !== null,
+    isDialogOpen: blockedAction !== null,
     confirmLeave: () =>
       setExit(blockedAction && { navigate: () => navigation.dispatch(blockedAction) }),
-    closeQuestion: () => setBlockedAction(null),
+    closeDialog: () => setBlockedAction(null),
     leaveWithoutAsking: navigate => setExit({ navigate }),
   };
 }

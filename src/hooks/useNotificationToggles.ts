@@ -19,7 +19,7 @@ export function useNotificationToggles(): NotificationToggles {
   const dispatch = useAppDispatch();
   const texts = useReminderTexts();
   const { notifier } = useServices();
-  const deviceState = useAppSelector(state => state.device);
+  const foregroundCount = useAppSelector(state => state.device.foregroundCount);
   const settings = useAppSelector(selectSettings);
   const { runTask } = useSingleFlight();
   const [pendingToggle, setPendingToggle] = useState<NotificationToggle | null>(null);
@@ -27,7 +27,7 @@ export function useNotificationToggles(): NotificationToggles {
   const isPermissionRevoked =
     (settings.notLoggedReminder || settings.goalAlerts) && !settings.notificationsGranted;
 
-  // `deviceState` changes on foreground, when the user may be back from system settings.
+  // On each foreground the user may be back from system settings.
   useEffect(() => {
     if (lastProblem === 'denied') {
       notifier.checkPermission().then(
@@ -36,7 +36,7 @@ export function useNotificationToggles(): NotificationToggles {
         () => undefined,
       );
     }
-  }, [deviceState, lastProblem, notifier]);
+  }, [foregroundCount, lastProblem, notifier]);
 
   async function enableToggle(toggle: NotificationToggle): Promise<void> {
     setPendingToggle(toggle);

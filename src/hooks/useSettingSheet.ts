@@ -14,11 +14,11 @@ type SettingSheet = {
 export function useSettingSheet(onClose: () => void): SettingSheet {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { failureCode, submit } = useSubmit();
+  const { failureCode, submitWrite } = useSubmit();
   return {
     failureMessage: failureCode ? t(`messages.${failureCode}`) : undefined,
     saveSettings: patch =>
-      submit(async () => {
+      submitWrite(async () => {
         await dispatch(updateSettings(patch));
         onClose();
       }),

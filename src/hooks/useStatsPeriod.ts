@@ -20,6 +20,7 @@ export type StatsPeriod = {
   showMonth: (dateKey: DateKey) => void;
   showPrevious: () => void;
   showNext: () => void;
+  showCurrent: () => void;
 };
 
 export function useStatsPeriod(todayKey: DateKey): StatsPeriod {
@@ -43,5 +44,6 @@ export function useStatsPeriod(todayKey: DateKey): StatsPeriod {
     },
     showPrevious: () => showPeriod(getPreviousPeriod(period)),
     showNext: () => showPeriod(getNextPeriod(period)),
+    showCurrent: () => setAnchorKey(null),
   };
 }

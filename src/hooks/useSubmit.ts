@@ -7,7 +7,7 @@ type Submit = {
   /** Why the last write failed. */
   failureCode: MessageCode | null;
   /** `fixedFailureCode` replaces the message for a failed save. */
-  submit: (write: () => Promise<void>, fixedFailureCode?: MessageCode) => Promise<void>;
+  submitWrite: (write: () => Promise<void>, fixedFailureCode?: MessageCode) => Promise<void>;
 };
 
 /** For a form that closes after its write: only a failure unlocks it, so a double tap saves once. */
@@ -16,7 +16,10 @@ export function useSubmit(): Submit {
   const [failureCode, setFailureCode] = useState<MessageCode | null>(null);
   const isLocked = useRef(false);
 
-  async function submit(write: () => Promise<void>, fixedFailureCode?: MessageCode): Promise<void> {
+  async function submitWrite(
+    write: () => Promise<void>,
+    fixedFailureCode?: MessageCode,
+  ): Promise<void> {
     if (isLocked.current) {
       return;
     }
@@ -32,5 +35,5 @@ export function useSubmit(): Submit {
     }
   }
 
-  return { isSubmitting, failureCode, submit };
+  return { isSubmitting, failureCode, submitWrite };
 }

@@ -88,7 +88,7 @@ export function AddDrinkScreen({ navigation, route }: EditorScreenProps<'AddDrin
         }
         footer={
           drinkKeys.length > 0 && (
-            <Button {...createButtonProps} isCompact variant="text" style={styles.quietButton} />
+            <Button {...createButtonProps} isCompact variant="text" style={styles.footerButton} />
           )
         }
       />
@@ -97,5 +97,5 @@ export function AddDrinkScreen({ navigation, route }: EditorScreenProps<'AddDrin
 }
 
 const styles = StyleSheet.create({
-  quietButton: { marginTop: SPACING.sm },
+  footerButton: { marginTop: SPACING.sm },
 });

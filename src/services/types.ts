@@ -59,6 +59,8 @@ export type DateTimePickerProps = {
   cancelLabel: string;
   language: Language;
   colorScheme: 'light' | 'dark';
+  /** For the buttons and dividers of the Android dialog. */
+  accentColor: string;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
 };

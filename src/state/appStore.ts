@@ -39,7 +39,11 @@ export function createAppStore(services: ThunkServices): AppStore {
   return configureStore({
     reducer: rootReducer,
     preloadedState: {
-      device: { currentTime: Date.now(), language: services.deviceLocale.getLanguage() },
+      device: {
+        currentTime: Date.now(),
+        language: services.deviceLocale.getLanguage(),
+        foregroundCount: 0,
+      },
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

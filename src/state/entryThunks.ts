@@ -1,5 +1,5 @@
 import { getMonthKey, toDateKey, toWallClockTime } from '../domain/dates';
-import type { DrinkKey } from '../domain/drinkUsage';
+import { getDrinkKey, type DrinkKey } from '../domain/drinkUsage';
 import { parseEntryDraft, type EntryValues } from '../domain/entryDraft';
 import type { GoalProgress } from '../domain/goals';
 import { createNewDraft } from '../domain/prefill';
@@ -31,9 +31,14 @@ function removeEntry({ id, dateKey }: Entry): AsyncThunk {
 }
 
 export function createEntry(values: EntryValues): AsyncThunk<SaveResult> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const entry = { ...values, ...createRecordStamps() };
     await dispatch(putEntry(entry));
+    // An offer for an earlier cup of the same drink would seem to be about this one.
+    const { undo } = getState().notices;
+    if (undo?.change === 'created' && getDrinkKey(undo.entry) === getDrinkKey(entry)) {
+      dispatch(noticeDismissed('undo'));
+    }
     return { entry, dueGoals: await dispatch(checkGoals(entry.dateKey)) };
   };
 }

@@ -67,3 +67,7 @@ test('an edited note is found by the next search', () => {
   const log = { ...LOG, '2026-12': [{ ...LOG['2026-12'][0], note: 'With a coupon' }] };
   expect(listIds({ query: 'coupon' }, log)).toEqual(['grape']);
 });
+
+test.each(['synt', 'shengye', 'ruixing'])('finds a catalog drink by the pinyin "%s"', query => {
+  expect(filterHistory(LOG, { query }).map(entry => entry.id)).toEqual(['coconut']);
+});

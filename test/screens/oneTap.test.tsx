@@ -71,3 +71,12 @@ test('the notice goes away by itself', async () => {
   expectNoText('Undo');
   expectButton('January 10, 1 cup, latest coffee');
 });
+
+test('saving the same drink through the form withdraws the Undo of the earlier cup', async () => {
+  await startApp({ entries: [buildEntry()] });
+  await repeatHouseLatte();
+  await pressButton(/^House Latte, /);
+  await pressButton('Save');
+
+  expectNoText('Logged House Latte');
+});

@@ -11,7 +11,7 @@ import {
   repeatHouseLatte,
   toggleSwitch,
 } from '../support/actions';
-import { returnToForeground, setClock, startApp } from '../support/app';
+import { advanceTime, returnToForeground, setClock, startApp } from '../support/app';
 import { buildEntry } from '../support/factories';
 import { expectButton, expectNoText, expectText, getControl } from '../support/queries';
 
@@ -152,4 +152,16 @@ describe('the schedule', () => {
     await chooseRadio('简体中文');
     expect(notifier.scheduledReminders[0].title).toBe(zh.notifications.reminderTitle);
   });
+});
+
+test('a reminder on the hour is not cancelled as it becomes due while the app is open', async () => {
+  setClock('2027-01-10T19:58:00');
+  const { notifier } = await startWithReminder();
+  await returnToForeground();
+  const expectedTimes = listReminderTimes(notifier);
+
+  await advanceTime(3 * 60_000);
+
+  expect(listReminderTimes(notifier)).toEqual(expectedTimes);
+  expect(expectedTimes[0]).toBe('01-10 20:00');
 });

@@ -25,6 +25,15 @@ async function openStats(entries) {
 }
 
 describe('periods', () => {
+  test('"Back to today" returns from a past period', async () => {
+    await openStats([]);
+    await pressButton('Previous week');
+    await pressButton('Previous week');
+    await pressButton('Back to today');
+
+    expectText('January 4 – 10');
+  });
+
   test('a Sunday cup belongs to the week that began on Monday', async () => {
     await openStats([buildEntryOn('2027-01-10'), buildEntryOn('2027-01-03')]);
 

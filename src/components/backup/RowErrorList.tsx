@@ -20,7 +20,9 @@ export function RowErrorList({ file: { kind, rowErrors } }: Props): ReactNode {
     <Card title={t('importing.errorsTitle')}>
       {rowErrors.slice(0, shownCount).map(({ rowNumber, column, code, value }, index) => {
         const position = t(kind === 'csv' ? 'importing.row' : 'importing.record', { rowNumber });
-        const cell = [column && t(`columns.${column}`), value].filter(Boolean).join(': ');
+        const cell = [column && t(`columns.${column}`), value]
+          .filter(Boolean)
+          .join(t('app.labelSeparator'));
         return (
           <View key={index} accessible>
             <Text variant="label">{`${position} · ${t(`rowErrors.${code}`)}`}</Text>

@@ -21,7 +21,7 @@ export function DayTotals({ totals }: Props): ReactNode {
         figures={[
           { label: t('metrics.spendCents'), value: formatMoney(totals.spendCents) },
           { label: t('metrics.cupCount'), value: formatInteger(totals.cupCount) },
-          { label: t('home.monthCalories'), value: formatInteger(totals.kcal) },
+          { label: t('metrics.kcalFigure'), value: formatInteger(totals.kcal) },
         ]}
       />
     </Card>

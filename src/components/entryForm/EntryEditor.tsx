@@ -94,6 +94,6 @@ export function EntryEditor({ initialDraft, editedEntry }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  emptyNote: { flexGrow: 1, flexBasis: '48.5%' },
+  emptyNote: { flexGrow: 1, flexBasis: '48.5%', minWidth: 155 },
   wideNote: { width: '100%' },
 });

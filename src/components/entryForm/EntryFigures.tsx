@@ -17,7 +17,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PriceChips } from './PriceChips';
 
-const RESET_HIT_SLOP = { top: 20, bottom: 8, left: 8, right: 12 };
+/** Mostly upwards, so that the target stays off the digits below it. */
+const RESET_HIT_SLOP = { top: 21, bottom: 7, left: 8, right: 12 };
 
 type Props = { draft: EntryDraft; errors: EntryErrors; onChange: (draft: EntryDraft) => void };
 

@@ -32,15 +32,15 @@ import { ShrinkingText } from '../ShrinkingText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-type PillProps = { glyph: LucideIcon; label: string; value: string; onPress: () => void };
+type PickerButtonProps = { glyph: LucideIcon; label: string; value: string; onPress: () => void };
 
-function Pill({ glyph, label, value, onPress }: PillProps): ReactNode {
+function PickerButton({ glyph, label, value, onPress }: PickerButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.pillTarget}>
-      <View style={[styles.pill, { backgroundColor: colors.surface }]}>
+    <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.buttonTarget}>
+      <View style={[styles.button, { backgroundColor: colors.surface }]}>
         <Icon glyph={glyph} size={14} />
-        <Text variant="label" style={styles.pillText}>
+        <Text variant="label" style={styles.buttonText}>
           {value}
         </Text>
       </View>
@@ -80,14 +80,14 @@ export function EntryHeadline({ draft, onChangeTime }: Props): ReactNode {
         <ShrinkingText variant="header" smallerVariant="section" color="onPrimaryContainer">
           {formatName(draft.drink)}
         </ShrinkingText>
-        <View style={styles.pills}>
-          <Pill
+        <View style={styles.buttons}>
+          <PickerButton
             glyph={Calendar}
             label={t('form.date')}
             value={dateKey === todayKey ? t('days.today') : formatDate(dateKey, dateStyle)}
             onPress={() => showPicker('date')}
           />
-          <Pill
+          <PickerButton
             glyph={Clock}
             label={t('form.time')}
             value={getTimeOfDay(consumedAt)}
@@ -126,9 +126,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   texts: { flex: 1, paddingTop: SPACING.xs },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  pillTarget: { maxWidth: '100%', minHeight: MIN_TARGET_SIZE, paddingVertical: 6 },
-  pill: {
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  buttonTarget: { maxWidth: '100%', minHeight: MIN_TARGET_SIZE, paddingVertical: 6 },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.chip,
   },
-  pillText: { flexShrink: 1 },
+  buttonText: { flexShrink: 1 },
 });

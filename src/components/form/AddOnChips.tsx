@@ -7,13 +7,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_ADD_ON_COUNT } from '../../domain/limits';
 import { listOptions } from '../../domain/options';
-import type { DrinkType } from '../../domain/types';
+import type { DrinkType, Language } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 
-const COLLAPSED_COUNT = 5;
+/** About two rows of chips. */
+const COLLAPSED_COUNTS: Record<Language, number> = { en: 5, zh: 8 };
 
 type Props = { type: DrinkType; selectedIds: string[]; onToggle: (id: string) => void };
 
@@ -26,7 +27,7 @@ export function AddOnChips({ type, selectedIds, onToggle }: Props): ReactNode {
   const addOns = listOptions('addon', type);
   const collapsedAddOns = addOns.filter(
     ({ id }, index) =>
-      index < COLLAPSED_COUNT || selectedIds.includes(id) || prefilledIds.includes(id),
+      index < COLLAPSED_COUNTS[language] || selectedIds.includes(id) || prefilledIds.includes(id),
   );
   const selectedCount = selectedIds.length;
 

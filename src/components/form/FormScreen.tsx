@@ -56,7 +56,11 @@ export function FormScreen({
       footer={
         <>
           {figures && !hasLargeText && (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.figures}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.figuresScroller}
+              contentContainerStyle={styles.figures}
+            >
               {figures}
             </ScrollView>
           )}
@@ -74,14 +78,14 @@ export function FormScreen({
         {children}
         {hasLargeText && figures}
       </ScreenScrollView>
-      {leaveGuard.isAsking && (
+      {leaveGuard.isDialogOpen && (
         <ConfirmDialog
           title={t('form.discardTitle')}
           body={t('form.discardBody')}
           confirmLabel={t('form.discard')}
           cancelLabel={t('form.keepEditing')}
           onConfirm={leaveGuard.confirmLeave}
-          onClose={leaveGuard.closeQuestion}
+          onClose={leaveGuard.closeDialog}
         />
       )}
     </Screen>
@@ -89,5 +93,7 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: SPACING.sm },
+  // Takes over the footer's top padding, because a scroll view clips the hit slop inside it.
+  figuresScroller: { marginTop: -SPACING.md },
+  figures: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

@@ -73,7 +73,7 @@ export function MonthSummary({ todayKey, totals, goals, onEditGoal }: Props): Re
         figures={[
           createFigure('monthlyBudgetCents', spendLabel, formatMoney(totals.spendCents)),
           createFigure('weeklyCups', t('metrics.cupCount'), formatInteger(totals.cupCount)),
-          createFigure('dailyKcal', t('home.monthCalories'), formatInteger(totals.kcal)),
+          createFigure('dailyKcal', t('metrics.kcalFigure'), formatInteger(totals.kcal)),
         ]}
       />
     </Card>

@@ -54,7 +54,11 @@ export function Notice({ tone, glyph, lines, action, onDismiss }: Props): ReactN
         <View style={styles.lines}>
           {lines.map(({ title, body }) => (
             <View key={title}>
-              <Text variant="label" color={content} numberOfLines={action ? 2 : undefined}>
+              <Text
+                variant={lines.length > 1 ? 'captionStrong' : 'label'}
+                color={content}
+                numberOfLines={action ? 2 : undefined}
+              >
                 {title}
               </Text>
               {body !== undefined && (

@@ -11,25 +11,25 @@ const MIN_COLUMN_COUNT = 2;
 
 type Props = { entries: Entry[] };
 
-/** The cups stand on shelves, in a grid slightly wider than it is tall. */
-export function CupShelves({ entries }: Props): ReactNode {
+/** Rows of cups, each on a baseline, in a grid slightly wider than it is tall. */
+export function CupGrid({ entries }: Props): ReactNode {
   const { colors } = useTheme();
   const columnCount = Math.max(Math.ceil(Math.sqrt(entries.length * 1.2)), MIN_COLUMN_COUNT);
-  const shelves = Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, index) =>
+  const rows = Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, index) =>
     entries.slice(index * columnCount, (index + 1) * columnCount),
   );
   return (
-    <View style={styles.shelves}>
-      {shelves.map((shelfEntries, index) => (
+    <View style={styles.grid}>
+      {rows.map((rowEntries, index) => (
         <View key={index}>
           <View style={styles.cups}>
-            {shelfEntries.map(entry => (
+            {rowEntries.map(entry => (
               <View key={entry.id} style={[styles.cup, { width: `${100 / columnCount}%` }]}>
                 <CupArtwork drink={entry} size="100%" />
               </View>
             ))}
           </View>
-          <View style={[styles.board, { backgroundColor: colors.milk_tea }]} />
+          <View style={[styles.baseline, { backgroundColor: colors.milk_tea }]} />
         </View>
       ))}
     </View>
@@ -37,8 +37,8 @@ export function CupShelves({ entries }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shelves: { gap: SPACING.xs },
+  grid: { gap: SPACING.xs },
   cups: { flexDirection: 'row', justifyContent: 'center' },
   cup: { aspectRatio: 1 },
-  board: { height: 5, marginTop: -2, borderRadius: RADII.full, opacity: 0.5 },
+  baseline: { height: 5, marginTop: -2, borderRadius: RADII.full, opacity: 0.5 },
 });

@@ -12,7 +12,7 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { LIGHT_THEME, ThemeContext } from '../../theme/useTheme';
 import { TypeIcon } from '../artwork/TypeIcon';
 import { Text } from '../Text';
-import { CupShelves } from './CupShelves';
+import { CupGrid } from './CupGrid';
 
 type Props = { recap: Recap; period: Period; isSpendShown: boolean; ref: Ref<View> };
 
@@ -49,7 +49,7 @@ export function RecapPicture({ recap, period, isSpendShown, ref }: Props): React
               {formatter.formatCups(recap.totals.cupCount)}
             </PictureText>
           </View>
-          <CupShelves entries={recap.drawnEntries} />
+          <CupGrid entries={recap.drawnEntries} />
           {recap.sampleInterval > 1 && (
             <PictureText variant="caption" color="onSurfaceVariant" isCentered>
               {t('recap.scale', { count: recap.sampleInterval })}

@@ -22,7 +22,7 @@ export function ChartTooltip({ text, accessibleName, position, onPress }: Props)
         aria-label={accessibleName}
         hitSlop={HIT_SLOP}
         onPress={onPress}
-        style={[styles.pill, { backgroundColor: colors.inverseSurface }]}
+        style={[styles.tooltip, { backgroundColor: colors.inverseSurface }]}
       >
         <Text variant="captionStrong" color="inverseOnSurface" style={styles.text}>
           {text}
@@ -36,7 +36,7 @@ export function ChartTooltip({ text, accessibleName, position, onPress }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  pill: {
+  tooltip: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,6 +13,9 @@ import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+/** From this multiple of the previous value, which may be 0, a percentage says nothing. */
+const MAX_PERCENT_RATIO = 10;
+
 type Props = { metric: Metric; unit: StatsUnit; value: number; previousValue: number };
 
 /** Neutral in color: more is not worse, and less is not better. */
@@ -31,8 +34,7 @@ export function ComparisonBadge({ metric, unit, value, previousValue }: Props): 
     if (metric === 'cupCount') {
       return formatDecimal(difference);
     }
-    // A percentage of zero is undefined.
-    if (previousValue === 0) {
+    if (difference >= previousValue * MAX_PERCENT_RATIO) {
       return formatMetric(metric, difference);
     }
     const percent = (difference / previousValue) * 100;

@@ -31,6 +31,7 @@ export function StatsControls({ statsPeriod, mode, onChangeMode }: Props): React
           label={t('stats.mode')}
           choices={MODES.map(value => ({ value, label: t(`stats.${value}`) }))}
           value={mode}
+          isCompact
           onChange={onChangeMode}
         />
       </View>
@@ -46,6 +47,7 @@ export function StatsControls({ statsPeriod, mode, onChangeMode }: Props): React
         hasNext={statsPeriod.hasNext}
         onPrevious={statsPeriod.showPrevious}
         onNext={statsPeriod.showNext}
+        onCurrent={statsPeriod.showCurrent}
       />
     </View>
   );

@@ -5,6 +5,7 @@ export const common = {
     disclaimer: 'Price and calories are reference values only, not medical or nutritional advice.',
     crashTitle: 'Something spilled',
     crashBody: 'This screen could not be shown. Your saved drinks are safe.',
+    labelSeparator: ': ',
     listSeparator: ', ',
   },
   actions: {
@@ -37,6 +38,7 @@ export const common = {
   metrics: {
     spendCents: 'Spend',
     kcal: 'Calories',
+    kcalFigure: 'Calories',
     cupCount: 'Cups',
   },
   days: {

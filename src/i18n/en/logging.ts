@@ -5,7 +5,6 @@ export const logging = {
     evening: 'Good evening',
     cupsToday: '{{cups}} today',
     monthSpend: '{{month}} spend',
-    monthCalories: 'Calories',
     firstLogTitle: 'Your first cup goes here',
     firstLogBody: 'Tap Add today, or pick an earlier day to fill it in.',
     haveAgain: 'Have it again',

@@ -5,6 +5,7 @@ export const common = {
     disclaimer: '价格和热量仅供参考，不构成医疗或营养建议。',
     crashTitle: '出了点小状况',
     crashBody: '这个页面没能显示出来，已保存的记录不受影响。',
+    labelSeparator: '：',
     listSeparator: '、',
   },
   actions: {
@@ -34,6 +35,7 @@ export const common = {
   metrics: {
     spendCents: '花费',
     kcal: '热量',
+    kcalFigure: '热量 (千卡)',
     cupCount: '杯数',
   },
   days: {

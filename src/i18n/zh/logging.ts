@@ -5,7 +5,6 @@ export const logging = {
     evening: '晚上好',
     cupsToday: '今天 {{cups}}',
     monthSpend: '{{month}}花费',
-    monthCalories: '热量 (千卡)',
     firstLogTitle: '从第一杯开始',
     firstLogBody: '点「记今天」，或者选一个日期补记。',
     haveAgain: '再来一杯',

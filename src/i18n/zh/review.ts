@@ -29,7 +29,7 @@ export const review = {
     increase: '上升',
     decrease: '下降',
     partialComparison_other: '与上一周期的前 {{count}} 天比较。',
-    divisor_other: '每天，按 {{count}} 天计',
+    divisor_other: '日均，按 {{count}} 天计',
     openBucket: '查看{{period}}',
     emptyTitle: '这段时间没有记录',
     emptyBody: '记一杯，或者用箭头看看其他时间。',

@@ -9,9 +9,6 @@ const DATE_LOCALES: Record<Language, string> = { en: 'en-US', zh: 'zh-CN' };
 // The locale selects the hour cycle. Time wheels show only digits, so one serves both languages.
 const TIME_LOCALE = 'en-GB';
 
-// The theme's `primary` role, for the Android dialog's buttons and dividers.
-const ACCENT_COLORS = { light: '#7A4A2B', dark: '#F0BC91' };
-
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, language, colorScheme } = props;
 
@@ -34,8 +31,8 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
       confirmText={props.confirmLabel}
       cancelText={props.cancelLabel}
       theme={colorScheme}
-      buttonColor={ACCENT_COLORS[colorScheme]}
-      dividerColor={ACCENT_COLORS[colorScheme]}
+      buttonColor={props.accentColor}
+      dividerColor={props.accentColor}
       onConfirm={value => latestProps.current.onConfirm(value)}
       onCancel={() => latestProps.current.onCancel()}
     />
