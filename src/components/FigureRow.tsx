@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTextOverflow } from '../hooks/useTextOverflow';
 import type { ColorRole } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
+import { TEXT_VARIANTS } from '../theme/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Longer values use the smaller variant, so that three figures still share a row. */
 const MAX_LARGE_VALUE_LENGTH = 6;
-/** Columns are equal, except that a value longer than this gets a proportionally wider one. */
-const MIN_COLUMN_LENGTH = 6.5;
+/** Columns are equal, unless a value's length times its font size is above this. */
+const MIN_COLUMN_WEIGHT = 130;
 
 export type Figure = { label: string; value: string; footer?: ReactNode; onPress?: () => void };
 
@@ -27,7 +28,9 @@ export function FigureRow({ figures, labelColor = 'onSurfaceVariant' }: Props): 
       {figures.map(({ label, value, footer, onPress }) => {
         const columnStyle = [
           styles.figure,
-          !hasOverflowed && { flex: Math.max(value.length, MIN_COLUMN_LENGTH) },
+          !hasOverflowed && {
+            flex: Math.max(value.length * TEXT_VARIANTS[variant].fontSize, MIN_COLUMN_WEIGHT),
+          },
         ];
         const content = (
           <>

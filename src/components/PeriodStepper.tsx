@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { ShrinkingText } from './ShrinkingText';
 
 type Props = {
   unit: 'week' | 'month' | 'year';
@@ -44,13 +44,14 @@ export function PeriodStepper({
         label={t(`stats.previous.${unit}`)}
         onPress={() => stepPeriod(onPrevious)}
       />
-      <Text
+      <ShrinkingText
         variant="section"
+        smallerVariant="chip"
         isCentered
         style={[styles.label, hasNext && onCurrent && styles.labelBesideButton]}
       >
         {label}
-      </Text>
+      </ShrinkingText>
       {hasNext && onCurrent && (
         <IconButton
           glyph={CalendarCheck}

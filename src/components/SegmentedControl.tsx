@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     borderRadius: MIN_TARGET_SIZE / 2,
   },
-  growingSegment: { flexGrow: 1 },
+  growingSegment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   segment: {
     minWidth: 72,
     minHeight: MIN_TARGET_SIZE,

@@ -45,13 +45,14 @@ export function TextField({
   const validBorderColor = isFocused ? colors.primary : idleBorderColor;
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFigure && styles.stretched]}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => input.current?.focus()}
         style={[
           styles.frame,
+          isFigure && styles.stretched,
           { backgroundColor, borderColor: error ? colors.error : validBorderColor },
         ]}
       >
@@ -91,6 +92,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  // Figure fields stand side by side, and match each other's height.
+  stretched: { flexGrow: 1 },
   frame: {
     minHeight: 56,
     justifyContent: 'center',
