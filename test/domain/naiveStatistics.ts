@@ -1,4 +1,4 @@
-// The specification's statistics, computed day by day in UTC without any code of the app.
+// The statistics, computed day by day in UTC without any code of the app.
 import { addUtcDays } from './support';
 
 function getPeriodKey(unit, dateKey) {
