@@ -27,8 +27,8 @@ export type DrinkForm = {
   isSubmitting: boolean;
   failureCode: MessageCode | null;
   leaveGuard: LeaveGuard;
-  /** Returns false when a field is invalid. */
-  saveDraft: () => boolean;
+  /** Returns the errors that prevented the save, if any. */
+  saveDraft: () => DrinkErrors | undefined;
   deleteEditedDrink: (drink: Drink) => void;
 };
 
@@ -49,7 +49,7 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
   const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
   const result = parseDrinkDraft(draft, language);
 
-  function saveDraft(): boolean {
+  function saveDraft(): DrinkErrors | undefined {
     setHasTriedToSave(true);
     if (result.isValid) {
       submitWrite(async () => {
@@ -59,7 +59,7 @@ export function useDrinkForm({ initialDraft, editedDrink, onSaved }: Options): D
         leaveGuard.leaveWithoutAsking(() => onSaved(drink));
       });
     }
-    return result.isValid;
+    return getError(result);
   }
 
   function deleteEditedDrink(drink: Drink): void {

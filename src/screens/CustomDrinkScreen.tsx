@@ -52,8 +52,12 @@ export function CustomDrinkScreen({
 
   function saveOrShowErrors(): void {
     Keyboard.dismiss();
-    if (!form.saveDraft()) {
+    const saveErrors = form.saveDraft();
+    if (saveErrors?.name ?? saveErrors?.brand ?? saveErrors?.aliases) {
       scrollView.current?.scrollTo({ y: 0 });
+    } else if (saveErrors) {
+      // With large text, the price and calories are at the end of the form.
+      scrollView.current?.scrollToEnd();
     }
   }
 

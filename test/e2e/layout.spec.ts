@@ -26,3 +26,19 @@ for (const scene of ALL_SCENES.filter(({ name }) => SCENES_WITH_LONG_TEXT.test(n
     expect(await page.evaluate(listTextsOffScreen)).toEqual([]);
   });
 }
+
+test("Save leaves a custom drink's price error in view at 200% font size", async ({
+  driver,
+  page,
+}) => {
+  await driver.open('', { fontScale: 2 });
+  await driver.searchDrinks('Ginger Brew');
+  await driver.pressButton('Create custom drink');
+  await driver.waitForTransitions();
+  await driver.getTextbox('Price').fill('9.999');
+
+  await driver.pressButton('Save');
+  await driver.waitForTransitions();
+
+  await expect(page.getByText('Use at most two decimals')).toBeInViewport();
+});
