@@ -48,6 +48,7 @@ export function GoalSheet({ kind, onClose }: Props): ReactNode {
         inputMode={isMoney ? 'decimal' : 'numeric'}
         value={text}
         onChangeText={setText}
+        returnKeyType="done"
         onSubmitEditing={saveLimit}
         error={describeError(getError(result), GOAL_RULES[kind].maxLimit / unitSize)}
       />
