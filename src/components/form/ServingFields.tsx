@@ -18,14 +18,18 @@ import { SelectField } from '../SelectField';
 import { AddOnChips } from './AddOnChips';
 import { FieldGrid } from './FieldGrid';
 
-type Props = { type: DrinkType; serving: Serving; onChange: (serving: Serving) => void };
+export type ServingFieldsProps = {
+  type: DrinkType;
+  serving: Serving;
+  onChange: (serving: Serving) => void;
+};
 
 /** Size, sweetness, ice, milk and add-ons. */
 export const ServingFields = memo(function ServingFieldsBase({
   type,
   serving,
   onChange,
-}: Props): ReactNode {
+}: ServingFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
 

@@ -4,20 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SYRUP_PUMPS } from '../../domain/limits';
 import { listOptions } from '../../domain/options';
 import { replaceSyrup } from '../../domain/serving';
-import type { DrinkType, Serving } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SelectField } from '../SelectField';
+import type { ServingFieldsProps } from './ServingFields';
 
 const NO_SYRUP = 'none';
-
-type Props = { type: DrinkType; serving: Serving; onChange: (serving: Serving) => void };
 
 /** The syrup and, once one is chosen, its pumps. The caller provides the `FieldGrid`. */
 export const SyrupFields = memo(function SyrupFieldsBase({
   type,
   serving,
   onChange,
-}: Props): ReactNode {
+}: ServingFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const syrupChoices = [
